@@ -1,0 +1,41 @@
+import type { ProductListItem } from '@/domain/product';
+import type { SqlExecutor } from './database';
+import { PRODUCT_LIST_COLUMNS } from './productRepository';
+import { buildSearchConditions, combineConditions, type Page } from './sql';
+
+export interface CatalogFilter {
+  supplierId: string;
+  category?: string;
+  query?: string;
+}
+
+export function selectCatalogPage(
+  executor: SqlExecutor,
+  filter: CatalogFilter,
+  page: Page
+): Promise<ProductListItem[]> {
+  const where = combineConditions([
+    ['supplier_id = ? AND is_archived = 0', filter.supplierId],
+    filter.category && ['category = ?', filter.category],
+    ...buildSearchConditions('search_text', filter.query),
+  ]);
+  return executor.execute(
+    `SELECT ${PRODUCT_LIST_COLUMNS} FROM products WHERE ${where.sql} ORDER BY search_text, rowid LIMIT ? OFFSET ?`,
+    [...where.params, page.limit, page.offset]
+  );
+}
+
+/** Seeks from each category to the next in the index, where DISTINCT would read every product. */
+export async function selectCategories(executor: SqlExecutor, supplierId: string): Promise<string[]> {
+  const selectNextCategory = (previousCategory: string) =>
+    `SELECT min(category) FROM products WHERE supplier_id = ?1 AND is_archived = 0 AND category > ${previousCategory}`;
+  const rows = await executor.execute<{ value: string }>(
+    `WITH RECURSIVE categories (value) AS (
+       ${selectNextCategory("''")}
+       UNION ALL SELECT (${selectNextCategory('value')}) FROM categories WHERE value IS NOT NULL
+     )
+     SELECT value FROM categories WHERE value IS NOT NULL ORDER BY value COLLATE NOCASE`,
+    [supplierId]
+  );
+  return rows.map((row) => row.value);
+}

@@ -1,0 +1,20 @@
+export const ROUND_SCHEMA = [
+  `CREATE TABLE rounds (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL CHECK (name <> ''),
+    date TEXT NOT NULL,
+    created_at TEXT NOT NULL
+  ) STRICT`,
+  'CREATE INDEX rounds_by_date ON rounds (date)',
+  // `planned_time` is HH:MM; `sort_index` orders stops that have equal times.
+  `CREATE TABLE round_stops (
+    id TEXT PRIMARY KEY,
+    round_id TEXT NOT NULL REFERENCES rounds (id) ON DELETE CASCADE,
+    customer_id TEXT NOT NULL REFERENCES customers (id) ON DELETE CASCADE,
+    planned_time TEXT NOT NULL,
+    sort_index INTEGER NOT NULL,
+    status TEXT NOT NULL CHECK (status IN ('planned', 'visited', 'skipped'))
+  ) STRICT`,
+  'CREATE INDEX round_stops_by_round ON round_stops (round_id, planned_time, sort_index)',
+  'CREATE INDEX round_stops_by_customer ON round_stops (customer_id)',
+];

@@ -1,0 +1,6 @@
+export const SETTINGS_SCHEMA = [
+  `CREATE TABLE settings (
+    key TEXT PRIMARY KEY,
+    value_json TEXT NOT NULL
+  ) STRICT`,
+];

@@ -1,0 +1,56 @@
+import Big from 'big.js';
+import { AppError } from './errors';
+
+export interface PricedLine {
+  unitPriceCents: number;
+  quantity: number;
+  discountPercent: number;
+  vatPercent: number;
+}
+
+export interface OrderTotals {
+  subtotalCents: number;
+  vatCents: number;
+  totalCents: number;
+  /** In ascending order of rate. */
+  vatByRate: { vatPercent: number; vatCents: number }[];
+}
+
+// Big division rounds to a fixed precision; multiplication is exact.
+const ONE_PERCENT = new Big('0.01');
+
+export function assertSafeCents(cents: number): number {
+  if (!Number.isSafeInteger(cents)) {
+    throw new AppError('totalTooLarge', `cents=${cents} exceeds Number.MAX_SAFE_INTEGER`);
+  }
+  return cents;
+}
+
+function roundToCents(exactCents: Big): number {
+  return assertSafeCents(exactCents.round(0, Big.roundHalfUp).toNumber());
+}
+
+export function calculatePercentCents(cents: number, percent: number): number {
+  return roundToCents(new Big(cents).times(percent).times(ONE_PERCENT));
+}
+
+export function calculateLineTotalCents({ unitPriceCents, quantity, discountPercent }: PricedLine): number {
+  const payableFraction = new Big(100).minus(discountPercent).times(ONE_PERCENT);
+  return roundToCents(new Big(unitPriceCents).times(quantity).times(payableFraction));
+}
+
+export function calculateOrderTotals(lines: PricedLine[]): OrderTotals {
+  const vatCentsByRate = new Map<number, number>();
+  let subtotalCents = 0;
+  let vatCents = 0;
+  for (const line of lines) {
+    const lineTotalCents = calculateLineTotalCents(line);
+    const lineVatCents = calculatePercentCents(lineTotalCents, line.vatPercent);
+    subtotalCents += lineTotalCents;
+    vatCents += lineVatCents;
+    vatCentsByRate.set(line.vatPercent, (vatCentsByRate.get(line.vatPercent) ?? 0) + lineVatCents);
+  }
+  const vatByRate = Array.from(vatCentsByRate, ([vatPercent, cents]) => ({ vatPercent, vatCents: cents }));
+  vatByRate.sort((left, right) => left.vatPercent - right.vatPercent);
+  return { subtotalCents, vatCents, totalCents: assertSafeCents(subtotalCents + vatCents), vatByRate };
+}

@@ -1,0 +1,18 @@
+import * as yup from 'yup';
+import { createEmailSchema, createOptionalTextSchema, createRequiredTextSchema } from './validation';
+
+export const supplierSchema = yup.object({
+  name: createRequiredTextSchema(),
+  address: createOptionalTextSchema(),
+  vatNumber: createOptionalTextSchema(),
+  email: createEmailSchema(),
+  phone: createOptionalTextSchema(),
+});
+
+export type SupplierInput = yup.InferType<typeof supplierSchema>;
+
+export interface Supplier extends SupplierInput {
+  id: string;
+  logoPath: string | null;
+  productCount: number;
+}

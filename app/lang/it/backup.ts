@@ -1,0 +1,5 @@
+import type { backup as english } from '../en/backup';
+
+export const backup: typeof english = {
+  errors: {},
+};

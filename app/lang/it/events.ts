@@ -1,0 +1,5 @@
+import type { events as english } from '../en/events';
+
+export const events: typeof english = {
+  errors: {},
+};

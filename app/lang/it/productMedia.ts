@@ -1,0 +1,5 @@
+import type { productMedia as english } from '../en/productMedia';
+
+export const productMedia: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,23 @@
+import { Platform } from 'react-native';
+import RNPrint from 'react-native-print';
+import Share from 'react-native-share';
+import type { DocumentSharer } from '@/platform/documents';
+import { convertPathToUri } from '../fileUri';
+
+export const documentSharer: DocumentSharer = {
+  async shareFiles({ filePaths, mimeType, subject, recipientEmail }) {
+    const { success } = await Share.open({
+      urls: filePaths.map(convertPathToUri),
+      type: mimeType,
+      subject,
+      email: recipientEmail,
+      failOnCancel: false,
+    });
+    // On Android `success` is the target app's activity result, which is often false after a real send.
+    if (Platform.OS === 'android') return 'unknown';
+    return success ? 'completed' : 'dismissed';
+  },
+  async printPdf(path) {
+    await RNPrint.print({ filePath: path });
+  },
+};

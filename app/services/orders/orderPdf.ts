@@ -1,0 +1,56 @@
+import { selectCustomer } from '@/database/customerRepository';
+import { updateOrderPdf } from '@/database/orderRepository';
+import { selectSupplier } from '@/database/supplierRepository';
+import { AppError, requireRecord } from '@/domain/errors';
+import type { OrderWithLines } from '@/domain/order';
+import { renderOrderHtml } from '@/domain/orderDocument';
+import type { Dependencies } from '../dependencies';
+import { deleteMediaFiles, resolveMediaPath, runWithMediaWriter } from '../mediaFiles';
+import { getLocalization, getSettings } from '../settings';
+import { getOrderWithLines, requireOrder } from './orders';
+
+async function buildOrderHtml(dependencies: Dependencies, order: OrderWithLines): Promise<string> {
+  const { database, fileStorage } = dependencies;
+  const { signedAt, signaturePath, supplierId, customerId } = order;
+  if (!signedAt || !signaturePath) throw new AppError('orderNotSigned', `orderId=${order.id} has no signature`);
+  const readMedia = (mediaPath: string) => fileStorage.readBase64(resolveMediaPath(fileStorage, mediaPath));
+  const supplier = requireRecord(await selectSupplier(database, supplierId), `supplierId=${supplierId}`);
+  const settings = await getSettings(dependencies);
+  return renderOrderHtml({
+    order: { ...order, signedAt },
+    supplier,
+    customer: requireRecord(await selectCustomer(database, customerId), `customerId=${customerId}`),
+    agent: settings,
+    logoPngBase64: supplier.logoPath && (await readMedia(supplier.logoPath)),
+    signaturePngBase64: await readMedia(signaturePath),
+    ...getLocalization(dependencies, settings),
+  });
+}
+
+/** Returns the media path of the order's PDF, generating it once. A stored PDF is the record and is never replaced. */
+export async function ensureOrderPdf(dependencies: Dependencies, orderId: string): Promise<string> {
+  const { database, fileStorage, pdfGenerator } = dependencies;
+  const order = requireRecord(await getOrderWithLines(dependencies, orderId), `orderId=${orderId}`);
+  if (order.pdfPath) return order.pdfPath;
+
+  const temporaryPath = await pdfGenerator.generatePdf(await buildOrderHtml(dependencies, order));
+  // The iOS generator reports success when its write fails.
+  if (!(await fileStorage.getFileSize(temporaryPath))) {
+    throw new AppError('pdfFailed', `The PDF at temporaryPath=${temporaryPath} is missing or empty`);
+  }
+  return runWithMediaWriter(dependencies, async (mediaWriter) => {
+    const pdfPath = await mediaWriter.moveFile(temporaryPath, 'pdf');
+    const concurrentPdfPath = await database.runTransaction(async (transaction) => {
+      const storedPdfPath = (await requireOrder(transaction, orderId)).pdfPath;
+      if (!storedPdfPath) await updateOrderPdf(transaction, orderId, pdfPath);
+      return storedPdfPath;
+    });
+    if (concurrentPdfPath) await deleteMediaFiles(fileStorage, [pdfPath]);
+    return concurrentPdfPath ?? pdfPath;
+  });
+}
+
+export async function printOrder(dependencies: Dependencies, orderId: string): Promise<void> {
+  const pdfPath = await ensureOrderPdf(dependencies, orderId);
+  await dependencies.documentSharer.printPdf(resolveMediaPath(dependencies.fileStorage, pdfPath));
+}
