@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/Touchable';
+import { LAYOUT } from '@/config/layout';
+import { RADII, SPACING, useColors } from '@/config/theme';
+
+interface CardRowProps {
+  title: string;
+  subtitle?: string | null;
+  leading?: ReactNode;
+  /** Text or badges that are part of the row's touch target. */
+  trailing?: ReactNode;
+  /** Buttons, kept outside the row's touch target so that screen readers reach them. */
+  controls?: ReactNode;
+  /** Further lines under the subtitle. */
+  children?: ReactNode;
+  isHighlighted?: boolean;
+  onPress?(): void;
+}
+
+export function CardRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  controls,
+  children,
+  isHighlighted,
+  onPress,
+}: CardRowProps) {
+  const colors = useColors();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText weight="medium" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+    </>
+  );
+  return (
+    <View style={[styles.card, { backgroundColor: isHighlighted ? colors.primaryTint : colors.card }]}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {controls ? <View style={[LAYOUT.row, styles.controls]}>{controls}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.card, flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1, padding: SPACING.card, flexDirection: 'row', alignItems: 'center', gap: SPACING.card },
+  texts: { flex: 1, gap: 1 },
+  controls: { paddingRight: 10 },
+});

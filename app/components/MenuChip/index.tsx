@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { FilterChip } from '@/components/FilterChipRow';
+import { OptionSheet, type SheetOption } from '@/components/OptionSheet';
+
+interface MenuChipProps {
+  title: string;
+  /** Shown in place of `title` while the filter is active. */
+  activeLabel?: string;
+  options: (SheetOption | false)[];
+}
+
+/** A filter chip that opens its choices in a sheet. */
+export function MenuChip({ title, activeLabel, options }: MenuChipProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <FilterChip
+        hasMenu
+        label={activeLabel ?? title}
+        isSelected={activeLabel !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <OptionSheet title={title} options={options} onDismiss={() => setIsOpen(false)} />}
+    </>
+  );
+}

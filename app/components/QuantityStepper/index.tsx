@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { RoundButton } from '@/components/RoundButton';
+import { RADII, useColors } from '@/config/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+
+interface QuantityStepperProps {
+  /** At zero only the plus button shows. */
+  quantity: number;
+  productName: string;
+  onStep(direction: 1 | -1): void;
+}
+
+export function QuantityStepper({ quantity, productName, onStep }: QuantityStepperProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const colors = useColors();
+  const buttonProps = { size: 38, color: 'primary', background: 'transparent' } as const;
+  return (
+    <View style={[styles.stepper, { backgroundColor: colors.background }]}>
+      {quantity > 0 && (
+        <>
+          <RoundButton
+            {...buttonProps}
+            icon="minus"
+            label={t('orders.decrease', { productName })}
+            onPress={() => onStep(-1)}
+          />
+          <AppText weight="bold" aria-live="polite" style={styles.quantity}>
+            {formatNumber(quantity)}
+          </AppText>
+        </>
+      )}
+      <RoundButton
+        {...buttonProps}
+        icon="plus"
+        label={t('orders.increase', { productName })}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { borderRadius: RADII.pill, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  quantity: { minWidth: 20, textAlign: 'center' },
+});

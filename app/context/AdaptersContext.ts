@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+import type { PlatformAdapters } from '@/platform';
+
+export const AdaptersContext = createContext<PlatformAdapters | null>(null);
+
+export function useAdapters(): PlatformAdapters {
+  const adapters = useContext(AdaptersContext);
+  if (!adapters) throw new Error('useAdapters was called outside AdaptersContext');
+  return adapters;
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/context/AdaptersContext';
+import { useFeedback } from '@/context/FeedbackContext';
+import type { PermissionName } from '@/platform/device';
+
+/** Returns a function that requests a permission and, on denial, gives the reason and offers the system settings. */
+export function usePermissionRequest(): (name: PermissionName) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { permissionManager } = useAdapters();
+  const { requestConfirmation } = useFeedback();
+
+  return async function requestPermission(name) {
+    if ((await permissionManager.requestPermission(name)) === 'granted') return true;
+    const shouldOpenSettings = await requestConfirmation({
+      title: t(`permissions.${name}.title`),
+      message: t(`permissions.${name}.reason`),
+      confirmLabel: t('permissions.openSettings'),
+      cancelLabel: t('common.notNow'),
+    });
+    if (shouldOpenSettings) await permissionManager.openSettings();
+    return false;
+  };
+}

@@ -1,0 +1,8 @@
+import type { ScreenRegistry } from '../types';
+
+export type ImportRoutes = {
+  CatalogImport: { supplierId: string };
+  CustomerImport: undefined;
+};
+
+export const IMPORT_SCREENS: ScreenRegistry<keyof ImportRoutes> = {};

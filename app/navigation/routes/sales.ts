@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../types';
+
+export type SalesRoutes = {
+  SalesSummary: undefined;
+};
+
+export const SALES_SCREENS: ScreenRegistry<keyof SalesRoutes> = {};
