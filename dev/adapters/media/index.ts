@@ -1,0 +1,8 @@
+import type { MediaAdapters } from '@/platform/media';
+import type { BrowserFileStorage } from '../storage/fileStorage';
+import { createImageResizer } from './imageResizer';
+import { createMediaPicker } from './mediaPicker';
+
+export function createMediaAdapters(fileStorage: BrowserFileStorage): MediaAdapters {
+  return { mediaPicker: createMediaPicker(fileStorage), imageResizer: createImageResizer(fileStorage) };
+}

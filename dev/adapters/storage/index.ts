@@ -1,0 +1,6 @@
+import { createFileStorage } from './fileStorage';
+import { createSqlDriver } from './sqlDriver';
+
+export function createStorageAdapters(installName: string) {
+  return { sqlDriver: createSqlDriver(installName), fileStorage: createFileStorage(installName) };
+}
