@@ -16,6 +16,8 @@ interface CardRowProps {
   /** Further lines under the subtitle. */
   children?: ReactNode;
   isHighlighted?: boolean;
+  /** When defined, screen readers announce the row as a checkbox. */
+  isChecked?: boolean;
   onPress?(): void;
 }
 
@@ -27,6 +29,7 @@ export function CardRow({
   controls,
   children,
   isHighlighted,
+  isChecked,
   onPress,
 }: CardRowProps) {
   const colors = useColors();
@@ -50,7 +53,12 @@ export function CardRow({
   return (
     <View style={[styles.card, { backgroundColor: isHighlighted ? colors.primaryTint : colors.card }]}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable
+          role={isChecked === undefined ? 'button' : 'checkbox'}
+          aria-checked={isChecked}
+          onPress={onPress}
+          style={styles.content}
+        >
           {content}
         </Touchable>
       ) : (
