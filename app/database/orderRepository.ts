@@ -1,5 +1,6 @@
 import type { Instant } from '@/domain/calendarDate';
 import type { Order, OrderFilter, OrderHeader, OrderStatus } from '@/domain/order';
+import { calculatePercentCents } from '@/domain/orderTotals';
 import type { SqlExecutor } from './database';
 import { combineConditions, deleteRow, insertRows, type Page, selectFirst, updateRow } from './sql';
 
@@ -28,6 +29,20 @@ export function selectOrderPage(executor: SqlExecutor, filter: OrderFilter, page
   return executor.execute(
     `${SELECT_ORDERS} WHERE ${where.sql} ORDER BY order_date DESC, orders.created_at DESC LIMIT ? OFFSET ?`,
     [...where.params, page.limit, page.offset]
+  );
+}
+
+/** Returns the customer's latest signed or sent order from each supplier, the most recent first. */
+export function selectLastOrders(executor: SqlExecutor, customerId: string): Promise<Order[]> {
+  return executor.execute(
+    `${SELECT_ORDERS} WHERE orders.rowid IN (
+       SELECT (
+         SELECT rowid FROM orders INDEXED BY orders_by_customer
+         WHERE customer_id = ? AND supplier_id = suppliers.id AND status IN ('signed', 'sent')
+         ORDER BY order_date DESC, created_at DESC LIMIT 1
+       ) FROM suppliers
+     ) ORDER BY order_date DESC, orders.created_at DESC`,
+    [customerId]
   );
 }
 
@@ -67,8 +82,25 @@ export function updateOrderStatus(executor: SqlExecutor, orderId: string, status
   return updateRow(executor, 'orders', orderId, { status });
 }
 
-export function updateOrderSignature(executor: SqlExecutor, orderId: string, signaturePath: string, now: Instant) {
-  return updateRow(executor, 'orders', orderId, { status: 'signed', signature_path: signaturePath, signed_at: now });
+/** Also snapshots the supplier's commission. `Order` omits it, so no order screen or document can show it. */
+export async function updateOrderSignature(
+  executor: SqlExecutor,
+  orderId: string,
+  signaturePath: string,
+  now: Instant
+) {
+  const [{ subtotalCents, percent }] = await executor.execute<{ subtotalCents: number; percent: number | null }>(
+    `SELECT subtotal_cents AS subtotalCents, suppliers.commission_percent AS percent
+     FROM orders JOIN suppliers ON suppliers.id = supplier_id WHERE orders.id = ?`,
+    [orderId]
+  );
+  await updateRow(executor, 'orders', orderId, {
+    status: 'signed',
+    signature_path: signaturePath,
+    signed_at: now,
+    commission_percent: percent,
+    commission_cents: calculatePercentCents(subtotalCents, percent ?? 0),
+  });
 }
 
 export function updateOrderPdf(executor: SqlExecutor, orderId: string, pdfPath: string): Promise<void> {

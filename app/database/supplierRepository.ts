@@ -5,7 +5,8 @@ import type { SqlExecutor } from './database';
 import { deleteRow, hasRows, selectFirst, upsertRow } from './sql';
 
 const SELECT_SUPPLIERS = `
-  SELECT id, name, logo_path AS logoPath, address, vat_number AS vatNumber, email, phone, product_count AS productCount
+  SELECT id, name, logo_path AS logoPath, address, vat_number AS vatNumber, email, phone,
+    commission_percent AS commissionPercent, product_count AS productCount
   FROM suppliers`;
 
 export function selectSuppliers(executor: SqlExecutor): Promise<Supplier[]> {
@@ -25,6 +26,7 @@ export function upsertSupplier(executor: SqlExecutor, supplier: Omit<Supplier, '
     vat_number: supplier.vatNumber,
     email: supplier.email,
     phone: supplier.phone,
+    commission_percent: supplier.commissionPercent,
     search_text: buildSearchText([supplier.name]),
   };
   return upsertRow(executor, 'suppliers', values, { created_at: now });

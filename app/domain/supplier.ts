@@ -1,5 +1,10 @@
 import * as yup from 'yup';
-import { createEmailSchema, createOptionalTextSchema, createRequiredTextSchema } from './validation';
+import {
+  createEmailSchema,
+  createOptionalTextSchema,
+  createPercentSchema,
+  createRequiredTextSchema,
+} from './validation';
 
 export const supplierSchema = yup.object({
   name: createRequiredTextSchema(),
@@ -7,6 +12,7 @@ export const supplierSchema = yup.object({
   vatNumber: createOptionalTextSchema(),
   email: createEmailSchema(),
   phone: createOptionalTextSchema(),
+  commissionPercent: createPercentSchema().nullable().default(null),
 });
 
 export type SupplierInput = yup.InferType<typeof supplierSchema>;

@@ -1,4 +1,4 @@
-import { selectOrderPage } from '@/database/orderRepository';
+import { selectLastOrders, selectOrderPage } from '@/database/orderRepository';
 import type { Page } from '@/database/sql';
 import type { Order, OrderFilter, OrderHeader, OrderLineInput, OrderWithLines } from '@/domain/order';
 import type { ShareOutcome } from '@/platform/documents';
@@ -27,6 +27,13 @@ export const orderApi = api.injectEndpoints({
         ({ database }) =>
           selectOrderPage(database, queryArg, pageParam),
       providesTags: ['Order', 'Customer', 'Supplier'],
+    }),
+    listLastOrders: build.query<Order[], string>({
+      query:
+        (customerId) =>
+        ({ database }) =>
+          selectLastOrders(database, customerId),
+      providesTags: ['Order', 'Supplier'],
     }),
     getOrder: build.query<OrderWithLines | null, string>({
       query: bindService(getOrderWithLines),
@@ -65,6 +72,7 @@ export const orderApi = api.injectEndpoints({
 
 export const {
   useListOrdersInfiniteQuery,
+  useListLastOrdersQuery,
   useGetOrderQuery,
   useGetOrderPdfQuery,
   useSaveDraftHeaderMutation,

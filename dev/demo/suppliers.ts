@@ -25,6 +25,7 @@ export const DEMO_SUPPLIERS: DemoSupplier[] = [
       address: 'Strada degli Ulivi 3, Spoleto',
       vatNumber: '00000000000',
       email: 'sales@example.com',
+      commissionPercent: 8,
     },
     logo: ['leaf', '#047857'],
     products: [
@@ -46,6 +47,7 @@ export const DEMO_SUPPLIERS: DemoSupplier[] = [
       address: 'Via delle Vigne 18, Bertinoro',
       vatNumber: '00000000001',
       email: 'orders@example.org',
+      commissionPercent: 12,
     },
     logo: ['glass', '#B0123C'],
     products: [
@@ -62,6 +64,7 @@ export const DEMO_SUPPLIERS: DemoSupplier[] = [
       address: 'Via del Porto 40, Ravenna',
       vatNumber: '00000000002',
       email: 'office@example.net',
+      commissionPercent: 6.5,
     },
     logo: ['cup', '#92400E'],
     products: [

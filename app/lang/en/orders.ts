@@ -52,6 +52,7 @@ export const orders = {
     pdfFailedTitle: 'Signed, but the PDF is missing',
     print: 'Print',
     markSent: 'Mark as sent',
+    repeat: 'Repeat last order',
     duplicate: 'Duplicate as draft',
     sentQuestion: {
       title: 'Did you send the order?',

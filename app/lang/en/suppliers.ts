@@ -11,6 +11,8 @@ export const suppliers = {
     changeLogo: 'Change the logo',
     removeLogo: 'Remove the logo',
     logoHint: 'It heads this supplier’s orders.',
+    commission: 'Your commission',
+    commissionHint: 'On the amount before VAT of orders signed from now on. Customers never see it.',
     delete: 'Delete supplier',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage_zero: 'This can’t be undone.',

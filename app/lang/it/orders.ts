@@ -54,6 +54,7 @@ export const orders: typeof english = {
     pdfFailedTitle: 'Firmato, ma manca il PDF',
     print: 'Stampa',
     markSent: 'Segna come inviato',
+    repeat: 'Ripeti l’ultimo ordine',
     duplicate: 'Duplica come bozza',
     sentQuestion: {
       title: 'Hai inviato l’ordine?',

@@ -13,6 +13,8 @@ export const suppliers: typeof english = {
     changeLogo: 'Cambia il logo',
     removeLogo: 'Rimuovi il logo',
     logoHint: 'Compare in testa agli ordini di questo fornitore.',
+    commission: 'La tua provvigione',
+    commissionHint: 'Sull’imponibile degli ordini firmati da ora in poi. I clienti non la vedono mai.',
     delete: 'Elimina fornitore',
     deleteTitle: 'Eliminare {{name}}?',
     deleteMessage_zero: 'L’operazione non si può annullare.',

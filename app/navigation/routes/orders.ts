@@ -11,6 +11,7 @@ export type OrderRoutes = {
   ProductPicker: { header: OrderHeader };
   OrderSignature: { orderId: string };
   OrderDetail: { orderId: string };
+  TradeTerms: { customerId: string };
 };
 
 export const ORDER_SCREENS: ScreenRegistry<keyof OrderRoutes> = {

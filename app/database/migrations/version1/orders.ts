@@ -20,6 +20,8 @@ export const ORDER_SCHEMA = [
     subtotal_cents INTEGER NOT NULL DEFAULT 0,
     vat_cents INTEGER NOT NULL DEFAULT 0,
     total_cents INTEGER NOT NULL DEFAULT 0,
+    commission_percent REAL CHECK (commission_percent BETWEEN 0 AND 100),
+    commission_cents INTEGER NOT NULL DEFAULT 0,
     created_at TEXT NOT NULL,
     UNIQUE (supplier_id, number),
     CHECK (total_cents = subtotal_cents + vat_cents),

@@ -7,6 +7,7 @@ export const SUPPLIER_SCHEMA = [
     vat_number TEXT,
     email TEXT,
     phone TEXT,
+    commission_percent REAL CHECK (commission_percent BETWEEN 0 AND 100),
     product_count INTEGER NOT NULL DEFAULT 0,
     search_text TEXT NOT NULL,
     created_at TEXT NOT NULL

@@ -8,6 +8,7 @@ import { QueryScreen } from '@/components/QueryView';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useFeedback } from '@/context/FeedbackContext';
 import { type Supplier, supplierSchema } from '@/domain/supplier';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 import { resolveMediaPath } from '@/services/mediaFiles';
 import { useDeleteSupplierMutation, useSaveSupplierMutation, useSupplier } from '@/store/supplierApi';
@@ -16,6 +17,7 @@ import { LogoField } from './LogoField';
 function SupplierForm({ supplier }: { supplier?: Supplier }) {
   const { t } = useTranslation();
   const { fileStorage } = useAdapters();
+  const { formatDecimalInput } = useFormatter();
   const { requestConfirmation } = useFeedback();
   const [supplierId] = useState(() => supplier?.id ?? createUuid());
   const [saveSupplier] = useSaveSupplierMutation();
@@ -42,6 +44,7 @@ function SupplierForm({ supplier }: { supplier?: Supplier }) {
         vatNumber: supplier?.vatNumber ?? '',
         email: supplier?.email ?? '',
         phone: supplier?.phone ?? '',
+        commissionPercent: supplier?.commissionPercent ? formatDecimalInput(supplier.commissionPercent) : '',
         logoFilePath: supplier?.logoPath ? resolveMediaPath(fileStorage, supplier.logoPath) : null,
       }}
       onSubmit={(values) => saveSupplier({ id: supplierId, ...values }).unwrap()}
@@ -59,6 +62,14 @@ function SupplierForm({ supplier }: { supplier?: Supplier }) {
           <FormTextField control={control} name="vatNumber" kind="code" label={t('fields.vatNumber')} />
           <FormTextField control={control} name="email" kind="email" label={t('fields.email')} />
           <FormTextField control={control} name="phone" kind="phone" label={t('fields.phone')} />
+          <FormTextField
+            control={control}
+            name="commissionPercent"
+            kind="decimal"
+            suffix="%"
+            label={t('suppliers.commission')}
+            hint={t('suppliers.commissionHint')}
+          />
         </>
       )}
     </FormScreen>
