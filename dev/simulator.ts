@@ -8,6 +8,7 @@ export interface Simulator {
   position: { lat: number; lon: number } | null;
   /** `towns` is the release's lookup; the others select the fake geocoder's behaviour. */
   geocoder: 'towns' | 'fixed' | 'noMatch' | 'offline';
+  /** Read once, when the app starts. */
   hasMapsKey: boolean;
   isDiskFull: boolean;
   /** Every SQL statement that contains this text fails. */

@@ -1,8 +1,16 @@
 import type { Instant } from '@/domain/calendarDate';
-import type { Customer, CustomerListItem } from '@/domain/customer';
+import type { Customer, CustomerListItem, CustomerPin } from '@/domain/customer';
 import { buildSearchText } from '@/domain/search';
 import type { SqlExecutor } from './database';
-import { buildSearchConditions, type ColumnValues, combineConditions, type Page, selectFirst, upsertRow } from './sql';
+import {
+  buildSearchConditions,
+  type ColumnValues,
+  combineConditions,
+  type Page,
+  selectFirst,
+  updateRow,
+  upsertRow,
+} from './sql';
 
 export interface PinColumns {
   lat: number | null;
@@ -44,6 +52,10 @@ export async function selectCustomerPage(
   return rows.map(convertPinColumns);
 }
 
+function buildPinColumns(pin: CustomerPin | null): ColumnValues {
+  return { lat: pin?.lat ?? null, lon: pin?.lon ?? null, is_pin_approximate: pin?.isApproximate ? 1 : 0 };
+}
+
 export function buildCustomerColumns(customer: Customer): ColumnValues {
   return {
     id: customer.id,
@@ -56,13 +68,15 @@ export function buildCustomerColumns(customer: Customer): ColumnValues {
     email: customer.email,
     vat_number: customer.vatNumber,
     notes: customer.notes,
-    lat: customer.pin?.lat ?? null,
-    lon: customer.pin?.lon ?? null,
-    is_pin_approximate: customer.pin?.isApproximate ? 1 : 0,
+    ...buildPinColumns(customer.pin),
     search_text: buildSearchText([customer.businessName, customer.city, customer.contactName]),
   };
 }
 
 export function upsertCustomer(executor: SqlExecutor, customer: Customer, now: Instant): Promise<void> {
   return upsertRow(executor, 'customers', buildCustomerColumns(customer), { created_at: now });
+}
+
+export function updateCustomerPin(executor: SqlExecutor, customerId: string, pin: CustomerPin | null): Promise<void> {
+  return updateRow(executor, 'customers', customerId, buildPinColumns(pin));
 }

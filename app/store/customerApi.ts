@@ -1,10 +1,15 @@
-import { selectCustomer, selectCustomerPage } from '@/database/customerRepository';
+import { selectCustomer, selectCustomerPage, updateCustomerPin } from '@/database/customerRepository';
 import type { Page } from '@/database/sql';
-import type { Customer, CustomerListItem } from '@/domain/customer';
+import type { Customer, CustomerListItem, CustomerPin } from '@/domain/customer';
 import { saveCustomer } from '@/services/customers';
 import { api, bindService, PAGING_OPTIONS } from './api';
 
-export const { useListCustomersInfiniteQuery, useGetCustomerQuery, useSaveCustomerMutation } = api.injectEndpoints({
+export const {
+  useListCustomersInfiniteQuery,
+  useGetCustomerQuery,
+  useSaveCustomerMutation,
+  useSaveCustomerPinMutation,
+} = api.injectEndpoints({
   endpoints: (build) => ({
     listCustomers: build.infiniteQuery<CustomerListItem[], string, Page>({
       infiniteQueryOptions: PAGING_OPTIONS,
@@ -23,6 +28,13 @@ export const { useListCustomersInfiniteQuery, useGetCustomerQuery, useSaveCustom
     }),
     saveCustomer: build.mutation<null, Customer>({
       query: bindService(saveCustomer),
+      invalidatesTags: ['Customer'],
+    }),
+    saveCustomerPin: build.mutation<null, { customerId: string; pin: CustomerPin | null }>({
+      query:
+        ({ customerId, pin }) =>
+        ({ database }) =>
+          updateCustomerPin(database, customerId, pin),
       invalidatesTags: ['Customer'],
     }),
   }),

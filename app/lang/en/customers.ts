@@ -14,5 +14,13 @@ export const customers = {
       action: 'Add your first customer',
     },
   },
-  errors: {},
+  location: {
+    noMap: 'The map isn’t available in this version of the app.',
+    noMapsApp: 'No maps app on this device can give directions.',
+    noDestination: 'Add an address or a pin to get directions.',
+    useMyPosition: 'Use my position',
+  },
+  errors: {
+    positionUnavailable: 'Your position can’t be found. Check that location is on, and try again.',
+  },
 };

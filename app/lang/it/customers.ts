@@ -16,5 +16,13 @@ export const customers: typeof english = {
       action: 'Aggiungi il primo cliente',
     },
   },
-  errors: {},
+  location: {
+    noMap: 'La mappa non è disponibile in questa versione dell’app.',
+    noMapsApp: 'Su questo dispositivo non c’è un’app di mappe per le indicazioni.',
+    noDestination: 'Aggiungi un indirizzo o un segnaposto per avere le indicazioni.',
+    useMyPosition: 'Usa la mia posizione',
+  },
+  errors: {
+    positionUnavailable: 'Impossibile trovare la tua posizione. Controlla che la localizzazione sia attiva e riprova.',
+  },
 };
