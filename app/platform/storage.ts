@@ -7,7 +7,16 @@ export interface SqlConnection {
 }
 
 export interface SqlDriver {
+  /** A database can have only one open connection. */
   open(databaseName: string): Promise<SqlConnection>;
+  /** Returns the file name by which ATTACH and VACUUM INTO refer to the database. */
+  getDatabasePath(databaseName: string): string;
+  /** Moves the file at `sourcePath` to `databaseName`, which must not exist. */
+  importDatabaseFile(sourcePath: string, databaseName: string): Promise<void>;
+  /** Moves the closed database to the file `destinationPath`. */
+  exportDatabaseFile(databaseName: string, destinationPath: string): Promise<void>;
+  /** Deletes the closed database and its journals. A missing database is not an error. */
+  deleteDatabase(databaseName: string): Promise<void>;
 }
 
 export interface DirectoryEntry {
@@ -41,7 +50,46 @@ export interface FileStorage {
   getFreeBytes(): Promise<number>;
 }
 
+export interface ZipEntry {
+  /** As the archive declares it, so it can be absolute or contain `..`. */
+  path: string;
+  /** The uncompressed size. */
+  sizeBytes: number;
+  isDirectory: boolean;
+}
+
+export interface ProgressOptions {
+  /** Aborting rejects the operation. */
+  signal?: AbortSignal;
+  /** `fraction` is from 0 to 1. */
+  onProgress?(fraction: number): void;
+}
+
+/** After a rejection, the caller deletes the partial output. */
+export interface ZipArchiver {
+  /** Rejects when `zipPath` is truncated or is not a zip. */
+  listEntries(zipPath: string): Promise<ZipEntry[]>;
+  /** Creates `directory`. Rejects when an entry would be written outside it. */
+  extractArchive(zipPath: string, directory: string, options?: ProgressOptions): Promise<void>;
+  /**
+   * Stores the contents of each of `directories`, `totalBytes` in all, at the root of a new archive. On Android each
+   * direct child rewrites the archive's index, so numerous files must be in a subdirectory.
+   */
+  createArchive(
+    source: { directories: string[]; totalBytes: number },
+    zipPath: string,
+    options?: ProgressOptions
+  ): Promise<void>;
+}
+
+export interface FileSaver {
+  /** Copies the file, under its own name, to a location that the user chooses. Resolves with false on cancel. */
+  saveFile(path: string, mimeType: string): Promise<boolean>;
+}
+
 export interface StorageAdapters {
   sqlDriver: SqlDriver;
   fileStorage: FileStorage;
+  zipArchiver: ZipArchiver;
+  fileSaver: FileSaver;
 }

@@ -1,6 +1,6 @@
-/* global self, importScripts, sqlite3InitModule */
+/* global self, Blob, importScripts, sqlite3InitModule */
 
-// Runs SQLite on the origin private file system. Each request is { id, method, args }.
+// Runs SQLite on the origin private file system. Each request is { id, installName, method, args }.
 
 importScripts('/sqlite3.js');
 
@@ -13,23 +13,28 @@ async function installPool(installName) {
 }
 
 const methods = {
-  async open(installName, databaseName) {
-    poolPromise ??= installPool(installName);
-    const pool = await poolPromise;
+  open(pool, databaseName) {
     databases.set(databaseName, new pool.OpfsSAHPoolDb(`/${databaseName}`));
   },
-  execute(databaseName, sql, params) {
+  execute(pool, databaseName, sql, params) {
     return databases.get(databaseName).selectObjects(sql, params.length > 0 ? params : undefined);
   },
-  close(databaseName) {
+  close(pool, databaseName) {
     databases.get(databaseName).close();
     databases.delete(databaseName);
   },
+  importFile: (pool, databaseName, content) => pool.importDb(`/${databaseName}`, content),
+  exportFile: (pool, databaseName) => new Blob([pool.exportFile(`/${databaseName}`)]),
+  deleteFile(pool, databaseName) {
+    pool.unlink(`/${databaseName}-journal`);
+    pool.unlink(`/${databaseName}`);
+  },
 };
 
-self.onmessage = async ({ data: { id, method, args } }) => {
+self.onmessage = async ({ data: { id, installName, method, args } }) => {
   try {
-    self.postMessage({ id, result: await methods[method](...args) });
+    poolPromise ??= installPool(installName);
+    self.postMessage({ id, result: methods[method](await poolPromise, ...args) });
   } catch (error) {
     self.postMessage({ id, errorMessage: error.message });
   }

@@ -1,5 +1,6 @@
 import type { SqlDriver } from '@/platform/storage';
 import { simulator } from '../../simulator';
+import type { BrowserFileStorage } from './fileStorage';
 
 const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|VACUUM)/;
 
@@ -9,7 +10,7 @@ interface WorkerResponse {
   errorMessage?: string;
 }
 
-export function createSqlDriver(installName: string): SqlDriver {
+export function createSqlDriver(installName: string, fileStorage: BrowserFileStorage): SqlDriver {
   const worker = new Worker('/sqlWorker.js');
   const responseHandlers = new Map<number, (response: WorkerResponse) => void>();
   let nextRequestId = 0;
@@ -24,13 +25,13 @@ export function createSqlDriver(installName: string): SqlDriver {
       responseHandlers.set(id, ({ result, errorMessage }) =>
         errorMessage ? reject(new Error(errorMessage)) : resolve(result as Result)
       );
-      worker.postMessage({ id, method, args });
+      worker.postMessage({ id, installName, method, args });
     });
   }
 
   return {
     async open(databaseName) {
-      await callWorker('open', installName, databaseName);
+      await callWorker('open', databaseName);
       return {
         async execute(sql, params) {
           simulator.statementCount += 1;
@@ -41,5 +42,15 @@ export function createSqlDriver(installName: string): SqlDriver {
         close: () => callWorker('close', databaseName),
       };
     },
+    getDatabasePath: (databaseName) => `/${databaseName}`,
+    async importDatabaseFile(sourcePath, databaseName) {
+      await callWorker('importFile', databaseName, await (await fileStorage.readBlob(sourcePath)).arrayBuffer());
+      await fileStorage.deletePath(sourcePath);
+    },
+    async exportDatabaseFile(databaseName, destinationPath) {
+      await fileStorage.writeBlob(destinationPath, await callWorker('exportFile', databaseName));
+      await callWorker('deleteFile', databaseName);
+    },
+    deleteDatabase: (databaseName) => callWorker('deleteFile', databaseName),
   };
 }

@@ -25,6 +25,8 @@ export function createFakeFileStorage(documentsDirectory: string) {
 
   const storage = {
     files,
+    readFile,
+    writeFile,
     isDiskFull: false,
     freeBytes: 2 ** 33,
     documentsDirectory,

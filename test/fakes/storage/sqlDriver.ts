@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { SqlConnection, SqlValue } from '@/platform/storage';
+import type { FakeFileStorage } from './fileStorage';
 import { loadSqlite } from './sqlite';
 
 // The phone's SQLite is built without FTS5 and math functions, and runs only the first statement of a string.
@@ -9,14 +10,15 @@ const UNSUPPORTED_SQL_PATTERN =
 const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|VACUUM)/;
 
 /** SQLite on an in-memory file system, so that a database can be closed and opened again. */
-export function createFakeSqlDriver() {
+export function createFakeSqlDriver(fileStorage: FakeFileStorage) {
   const filePrefix = `/${randomUUID()}-`;
+  const getDatabasePath = (databaseName: string) => filePrefix + databaseName;
   const driver = {
     isDiskFull: false,
     statementCount: 0,
     async open(databaseName: string): Promise<SqlConnection> {
       const sqlite = await loadSqlite();
-      const database = new sqlite.oo1.DB(filePrefix + databaseName, 'c');
+      const database = new sqlite.oo1.DB(getDatabasePath(databaseName), 'c');
       return {
         async execute<Row>(sql: string, params: SqlValue[]) {
           driver.statementCount += 1;
@@ -29,6 +31,28 @@ export function createFakeSqlDriver() {
         },
         close: async () => database.close(),
       };
+    },
+    getDatabasePath,
+    async importDatabaseFile(sourcePath: string, databaseName: string): Promise<void> {
+      const { capi } = await loadSqlite();
+      capi.sqlite3_js_posix_create_file(
+        getDatabasePath(databaseName),
+        new Uint8Array(fileStorage.readFile(sourcePath))
+      );
+      fileStorage.files.delete(sourcePath);
+    },
+    async exportDatabaseFile(databaseName: string, destinationPath: string): Promise<void> {
+      const { capi, oo1 } = await loadSqlite();
+      const database = new oo1.DB(getDatabasePath(databaseName), 'r');
+      const content = capi.sqlite3_js_db_export(database);
+      database.close();
+      fileStorage.writeFile(destinationPath, Buffer.from(content));
+      await driver.deleteDatabase(databaseName);
+    },
+    async deleteDatabase(databaseName: string): Promise<void> {
+      const { wasm } = await loadSqlite();
+      const unlinkFile = wasm.xWrap('sqlite3__wasm_vfs_unlink', 'int', ['*', 'string']);
+      for (const suffix of ['-journal', '']) unlinkFile(0, getDatabasePath(databaseName) + suffix);
     },
   };
   return driver;

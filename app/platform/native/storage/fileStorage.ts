@@ -2,7 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import type { FileStorage } from '@/platform/storage';
 import { convertPathToUri } from '../fileUri';
 
-function createParentDirectory(path: string): Promise<void> {
+export function createParentDirectory(path: string): Promise<void> {
   return fs.mkdir(path.slice(0, path.lastIndexOf('/')));
 }
 

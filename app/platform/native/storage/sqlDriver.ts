@@ -1,5 +1,14 @@
 import { open } from 'react-native-nitro-sqlite';
 import type { SqlDriver, SqlValue } from '@/platform/storage';
+import { fileStorage } from './fileStorage';
+
+// The journals come first: one that outlived its database would be applied to the next database of that name.
+const DATABASE_FILE_SUFFIXES = ['-journal', '-wal', '-shm', ''];
+
+/** nitro-sqlite keeps its databases in the documents directory on both platforms. */
+function getDatabasePath(databaseName: string): string {
+  return `${fileStorage.documentsDirectory}/${databaseName}`;
+}
 
 export const sqlDriver: SqlDriver = {
   async open(databaseName) {
@@ -13,5 +22,12 @@ export const sqlDriver: SqlDriver = {
         connection.close();
       },
     };
+  },
+  getDatabasePath,
+  importDatabaseFile: (sourcePath, databaseName) => fileStorage.moveFile(sourcePath, getDatabasePath(databaseName)),
+  exportDatabaseFile: (databaseName, destinationPath) =>
+    fileStorage.moveFile(getDatabasePath(databaseName), destinationPath),
+  async deleteDatabase(databaseName) {
+    for (const suffix of DATABASE_FILE_SUFFIXES) await fileStorage.deletePath(getDatabasePath(databaseName) + suffix);
   },
 };
