@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '@/App';
 import { createNativeAdapters } from '@/platform/native';
+import { registerBackgroundNotificationHandler } from '@/platform/native/device/notificationScheduler';
 import { name as appName } from './app.json';
 
 /** MainActivity and AppDelegate pass `hasMapsKey` as an initial property. */
@@ -12,4 +13,5 @@ function NativeApp({ hasMapsKey }) {
   return <App adapters={adapters} />;
 }
 
+registerBackgroundNotificationHandler();
 AppRegistry.registerComponent(appName, () => NativeApp);

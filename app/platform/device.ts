@@ -36,7 +36,35 @@ export interface DateTimeInputProps {
   onDismiss(): void;
 }
 
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  deliveryTime: Date;
+}
+
+export interface NotificationListeners {
+  /** Also called for a press that preceded the subscription, such as the one that started the app. May repeat. */
+  onPress(notificationId: string): void;
+  onDelivery(): void;
+}
+
+export interface NotificationScheduler {
+  /** Replaces pending notifications that have the same `id`. Android shows `channelName` in its settings. */
+  scheduleNotifications(notifications: LocalNotification[], channelName: string): Promise<void>;
+  listPendingNotifications(): Promise<Pick<LocalNotification, 'id' | 'deliveryTime'>[]>;
+  cancelPendingNotification(notificationId: string): Promise<void>;
+  listDeliveredNotificationIds(): Promise<string[]>;
+  dismissDeliveredNotification(notificationId: string): Promise<void>;
+  /** False without Android's exact-alarm permission, when the system may deliver late. */
+  canScheduleExactly(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
+  /** Supports one subscriber. Returns the function that unsubscribes it. */
+  subscribe(listeners: NotificationListeners): () => void;
+}
+
 export interface DeviceAdapters {
+  notificationScheduler: NotificationScheduler;
   permissionManager: PermissionManager;
   localeProvider: LocaleProvider;
   clock: Clock;

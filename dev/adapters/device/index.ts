@@ -1,6 +1,7 @@
 import type { DeviceAdapters, DeviceLocale, PermissionName } from '@/platform/device';
 import { simulator } from '../../simulator';
 import { DateTimeInput } from './DateTimeInput';
+import { createNotificationScheduler } from './notificationScheduler';
 
 const CURRENCIES_BY_COUNTRY: Record<string, string> = { US: 'USD', GB: 'GBP', CH: 'CHF' };
 
@@ -18,10 +19,12 @@ async function getPermissionStatus(name: PermissionName) {
 }
 
 export function createDeviceAdapters(): DeviceAdapters {
+  const clock = { getCurrentTime: () => new Date(Date.now() + simulator.clockOffsetMs) };
   return {
     DateTimeInput,
     localeProvider: { getDeviceLocale },
-    clock: { getCurrentTime: () => new Date(Date.now() + simulator.clockOffsetMs) },
+    clock,
+    notificationScheduler: createNotificationScheduler(clock),
     permissionManager: {
       checkPermission: getPermissionStatus,
       requestPermission: getPermissionStatus,

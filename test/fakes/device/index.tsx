@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { DateTimeInputProps } from '@/platform/device';
+import { createFakeNotificationScheduler } from './notificationScheduler';
 import { createFakeClock, createFakeLocaleProvider, createFakePermissionManager } from './system';
 
 /** Choose a value with `fireEvent(screen.getByTestId('date-time-input'), 'confirm', date)`. */
@@ -8,10 +9,12 @@ function DateTimeInput(_props: DateTimeInputProps) {
 }
 
 export function createDeviceFakes() {
+  const clock = createFakeClock();
   return {
+    notificationScheduler: createFakeNotificationScheduler(clock),
     permissionManager: createFakePermissionManager(),
     localeProvider: createFakeLocaleProvider(),
-    clock: createFakeClock(),
+    clock,
     DateTimeInput,
   };
 }

@@ -1,5 +1,7 @@
 import type { MediaRequest, PickedMedia, ResizeOptions } from '@/platform/media';
 import type { FakeFileStorage } from '../storage/fileStorage';
+import { VideoView } from './VideoView';
+import { createFakeAudioPlayer, createFakeAudioRecorder } from './audio';
 
 export function createMediaFakes(fileStorage: FakeFileStorage) {
   const mediaPicker = {
@@ -21,5 +23,11 @@ export function createMediaFakes(fileStorage: FakeFileStorage) {
       return fileStorage.addTemporaryFile(content, options.format);
     },
   };
-  return { mediaPicker, imageResizer };
+  return {
+    mediaPicker,
+    imageResizer,
+    audioRecorder: createFakeAudioRecorder(fileStorage),
+    audioPlayer: createFakeAudioPlayer(fileStorage),
+    VideoView,
+  };
 }
