@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import type { CalendarDate } from './calendarDate';
+import { addCalendarDays, type CalendarDate } from './calendarDate';
 import type { CustomerListItem } from './customer';
 import { AppError } from './errors';
 import type { TimeOfDay } from './timeOfDay';
@@ -43,6 +43,13 @@ export interface RoundStop extends StopTime {
 
 export interface RoundWithStops extends Round {
   stops: RoundStop[];
+}
+
+/** Returns the first date after `date`, and not before `today`, that has the weekday of `date`. */
+export function getNextWeeklyDate(date: CalendarDate, today: CalendarDate): CalendarDate {
+  let nextDate = addCalendarDays(date, 7);
+  while (nextDate < today) nextDate = addCalendarDays(nextDate, 7);
+  return nextDate;
 }
 
 export function assertStopCount(stopCount: number): void {

@@ -32,6 +32,7 @@ export const rounds = {
     },
     picker: {
       title: 'Add customers',
+      unlocated: 'Not on the map',
       add_one: 'Add {{count}} customer',
       add_other: 'Add {{count}} customers',
     },
@@ -87,7 +88,8 @@ export const rounds = {
       title: 'Visited {{name}}',
       logEvent: 'Log the visit',
       startOrder: 'Start an order',
-      usePosition: 'Use my position',
+      positionInaccurate:
+        'Your position isn’t accurate enough for a pin. Allow precise location or try again outdoors.',
       positionHint: 'This customer has no exact pin. If you’re there now, save your position as the pin.',
       pinSaved: 'Pin saved at your position.',
     },

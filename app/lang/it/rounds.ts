@@ -34,6 +34,7 @@ export const rounds: typeof english = {
     },
     picker: {
       title: 'Aggiungi clienti',
+      unlocated: 'Non sulla mappa',
       add_one: 'Aggiungi {{count}} cliente',
       add_other: 'Aggiungi {{count}} clienti',
     },
@@ -89,7 +90,7 @@ export const rounds: typeof english = {
       title: 'Hai visitato {{name}}',
       logEvent: 'Registra la visita',
       startOrder: 'Inizia un ordine',
-      usePosition: 'Usa la mia posizione',
+      positionInaccurate: 'La posizione non è abbastanza precisa. Consenti la posizione esatta o riprova all’aperto.',
       positionHint: 'Questo cliente non ha un segnaposto preciso. Se sei sul posto, salva la tua posizione.',
       pinSaved: 'Segnaposto salvato nella tua posizione.',
     },

@@ -1,7 +1,13 @@
+import { RoundCustomerPickerScreen } from '@/screens/rounds/RoundCustomerPicker';
+import { RoundDetailScreen } from '@/screens/rounds/RoundDetail';
 import type { ScreenRegistry } from '../types';
 
 export type RoundRoutes = {
   RoundDetail: { roundId: string };
+  RoundCustomerPicker: { roundId: string };
 };
 
-export const ROUND_SCREENS: ScreenRegistry<keyof RoundRoutes> = {};
+export const ROUND_SCREENS: ScreenRegistry<keyof RoundRoutes> = {
+  RoundDetail: RoundDetailScreen,
+  RoundCustomerPicker: RoundCustomerPickerScreen,
+};
