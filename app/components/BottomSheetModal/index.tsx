@@ -2,18 +2,20 @@ import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AccessibilityInfo,
   Animated,
   Easing,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
+import { useSheetStackEntry } from '@/components/FeedbackProvider/SheetStackContext';
+import { FormScrollView } from '@/components/FormScrollView';
 import { RoundButton } from '@/components/RoundButton';
 import { LAYOUT } from '@/config/layout';
 import { RADII, SIZES, SPACING, useColors } from '@/config/theme';
@@ -33,12 +35,16 @@ interface BottomSheetModalProps {
 function SheetLayer({ title, header, footer, hasList, children, onDismiss }: BottomSheetModalProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const isCovered = useSheetStackEntry();
   const [progress] = useState(() => new Animated.Value(0));
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [240, 0] });
   // A list pads its own content, so that it scrolls to the edge of the screen.
   const paddingBottom = hasList && !footer ? 0 : SPACING.page + bottom;
   useBackHandler(onDismiss);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
   useEffect(() => {
     Keyboard.dismiss();
     const animation = Animated.timing(progress, {
@@ -53,11 +59,12 @@ function SheetLayer({ title, header, footer, hasList, children, onDismiss }: Bot
 
   return (
     <KeyboardAvoidingView
-      accessibilityViewIsModal
+      aria-hidden={isCovered}
+      collapsable={false}
       behavior="padding"
       keyboardVerticalOffset={-bottom}
       onAccessibilityEscape={onDismiss}
-      style={[styles.layer, { paddingTop: top + SPACING.page }]}
+      style={[styles.layer, { paddingTop: top + SPACING.page, paddingLeft: left, paddingRight: right }]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim, opacity: progress }]}>
         <Pressable role="button" aria-label={t('common.dismiss')} onPress={onDismiss} style={LAYOUT.fill} />
@@ -89,9 +96,7 @@ function SheetLayer({ title, header, footer, hasList, children, onDismiss }: Bot
         {hasList ? (
           <View style={LAYOUT.fill}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '@/components/FormScrollView';
 import { LAYOUT } from '@/config/layout';
 import { SPACING } from '@/config/theme';
 
@@ -8,11 +8,8 @@ import { SPACING } from '@/config/theme';
 export function ScrollBody({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[LAYOUT.scrollContent, { paddingBottom: SPACING.page + bottom }]}
-    >
+    <FormScrollView contentContainerStyle={[LAYOUT.scrollContent, { paddingBottom: SPACING.page + bottom }]}>
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
