@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Orderfolio</string>
+    <string name="app_name" translatable="false">Orderfolio</string>
 </resources>
