@@ -1,10 +1,11 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { ActionButton } from '@/components/ActionButton';
 import { BottomSheetModal } from '@/components/BottomSheetModal';
+import { useFeedback } from '@/context/FeedbackContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { DateTimeInputProps } from '@/platform/device';
 
@@ -34,13 +35,25 @@ function PickerSheet({ mode, title, value, onConfirm, onDismiss }: DateTimeInput
 }
 
 function PickerDialog({ mode, value, onConfirm, onDismiss }: DateTimeInputProps) {
-  // The library reopens the dialog whenever one of these props changes identity.
-  const [initialProps] = useState({
-    value,
-    onDismiss,
-    onValueChange: (_event: unknown, date: Date) => onConfirm(date),
-  });
-  return <DateTimePicker mode={mode} {...initialProps} />;
+  const { showError } = useFeedback();
+  const [initialValue] = useState(value);
+  const handleConfirm = useEffectEvent(onConfirm);
+  const handleDismiss = useEffectEvent(onDismiss);
+  // The library's component would reopen the dialog whenever a callback changed identity.
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialValue,
+      onValueChange: (_event, date) => handleConfirm(date),
+      onDismiss: () => handleDismiss(),
+      onError(error) {
+        showError(error);
+        handleDismiss();
+      },
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, initialValue, showError]);
+  return null;
 }
 
 export function DateTimeInput(props: DateTimeInputProps) {

@@ -31,12 +31,16 @@ function combineStatuses(statuses: SystemStatus[]): PermissionStatus {
   return statuses.includes('denied') ? 'requestable' : 'denied';
 }
 
+async function checkPermission(name: PermissionName): Promise<PermissionStatus> {
+  if (name === 'notifications') return combineStatuses([(await checkNotifications()).status]);
+  return combineStatuses(Object.values(await checkMultiple(getSystemPermissions(name))));
+}
+
 export const permissionManager: PermissionManager = {
-  async checkPermission(name) {
-    if (name === 'notifications') return combineStatuses([(await checkNotifications()).status]);
-    return combineStatuses(Object.values(await checkMultiple(getSystemPermissions(name))));
-  },
+  checkPermission,
   async requestPermission(name) {
+    // After a grant of approximate location, a request would prompt again on Android for the precise one.
+    if ((await checkPermission(name)) === 'granted') return 'granted';
     const statuses =
       name === 'notifications'
         ? [(await requestNotifications(['alert', 'sound'])).status]

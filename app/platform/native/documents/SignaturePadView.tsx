@@ -1,5 +1,7 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
+import { LAYOUT } from '@/config/layout';
 import type { SignaturePadProps } from '@/platform/documents';
 import { rejectAfterTimeout } from '@/utils/rejectAfterTimeout';
 
@@ -10,16 +12,31 @@ const WEB_STYLE = `
 // The web view does not answer while it reloads after its process was terminated.
 const READ_TIMEOUT_MS = 10_000;
 
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** A resize crops the strokes, and tablets ignore an orientation lock, so a canvas with strokes is scaled instead. */
+function getScaledStyle(canvasSize: Size, padSize: Size) {
+  const scale = Math.min(padSize.width / canvasSize.width, padSize.height / canvasSize.height);
+  return { ...canvasSize, transform: [{ scale }] };
+}
+
 export function SignaturePadView({ ref, inkColor }: SignaturePadProps) {
   const canvasRef = useRef<SignatureViewRef>(null);
-  const hasStrokeRef = useRef(false);
+  const [padSize, setPadSize] = useState<Size | null>(null);
+  const [sizeAtFirstStroke, setSizeAtFirstStroke] = useState<Size | null>(null);
   const resolveReadRef = useRef<(base64: string | null) => void>(null);
 
   useImperativeHandle(ref, () => ({
-    clear: () => canvasRef.current?.clearSignature(),
+    clear() {
+      canvasRef.current?.clearSignature();
+      setSizeAtFirstStroke(null);
+    },
     async readSignature() {
       // A call made before the page has loaded is lost; no stroke can exist by then.
-      if (!hasStrokeRef.current) return null;
+      if (!sizeAtFirstStroke) return null;
       const signature = new Promise<string | null>((resolve) => {
         resolveReadRef.current = resolve;
       });
@@ -29,16 +46,26 @@ export function SignaturePadView({ ref, inkColor }: SignaturePadProps) {
   }));
 
   return (
-    <SignatureCanvas
-      ref={canvasRef}
-      penColor={inkColor}
-      webStyle={WEB_STYLE}
-      trimWhitespace
-      onBegin={() => {
-        hasStrokeRef.current = true;
-      }}
-      onOK={(dataUri) => resolveReadRef.current?.(dataUri.slice(dataUri.indexOf(',') + 1))}
-      onEmpty={() => resolveReadRef.current?.(null)}
-    />
+    <View
+      testID="signature-pad"
+      style={[LAYOUT.fill, LAYOUT.centered]}
+      onLayout={({ nativeEvent: { layout } }) => setPadSize({ width: layout.width, height: layout.height })}
+    >
+      <View
+        testID="signature-canvas"
+        collapsable={false}
+        style={sizeAtFirstStroke && padSize ? getScaledStyle(sizeAtFirstStroke, padSize) : StyleSheet.absoluteFill}
+      >
+        <SignatureCanvas
+          ref={canvasRef}
+          penColor={inkColor}
+          webStyle={WEB_STYLE}
+          trimWhitespace
+          onBegin={() => setSizeAtFirstStroke((size) => size ?? padSize)}
+          onOK={(dataUri) => resolveReadRef.current?.(dataUri.slice(dataUri.indexOf(',') + 1))}
+          onEmpty={() => resolveReadRef.current?.(null)}
+        />
+      </View>
+    </View>
   );
 }

@@ -6,8 +6,10 @@ import { convertPathToUri } from '../fileUri';
 
 export const documentSharer: DocumentSharer = {
   async shareFiles({ filePaths, mimeType, subject, recipientEmail }) {
+    const uris = filePaths.map(convertPathToUri);
     const { success } = await Share.open({
-      urls: filePaths.map(convertPathToUri),
+      // On Android `urls` sends ACTION_SEND_MULTIPLE, which omits the apps that accept only one file.
+      ...(uris.length === 1 ? { url: uris[0] } : { urls: uris }),
       type: mimeType,
       subject,
       email: recipientEmail,

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { type Asset, launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { AppError } from '@/domain/errors';
 import type { MediaPicker, PickedMedia } from '@/platform/media';
@@ -13,14 +14,18 @@ function convertAsset({ uri, type, duration }: Asset): PickedMedia {
   };
 }
 
+function getEncodingOptions() {
+  return Platform.OS === 'ios'
+    ? // iOS labels HEIC bytes as JPEG unless these options make it convert them.
+      ({ quality: 0.9, assetRepresentationMode: 'compatible' } as const)
+    : // Android would decode the whole photo to re-encode it, and never answers if that exhausts the memory. These
+      // options leave the original to the image resizer, which subsamples.
+      ({ quality: 1, assetRepresentationMode: 'current' } as const);
+}
+
 export const mediaPicker: MediaPicker = {
   async pickMedia({ source, type, allowsMultiple }) {
-    // A quality below 1 and the compatible representation make iOS convert HEIC to JPEG.
-    const options = {
-      mediaType: type === 'image' ? 'photo' : type,
-      quality: 0.9,
-      assetRepresentationMode: 'compatible',
-    } as const;
+    const options = { mediaType: type === 'image' ? 'photo' : type, ...getEncodingOptions() } as const;
     const response = await (source === 'camera'
       ? launchCamera(options)
       : launchImageLibrary({ ...options, selectionLimit: allowsMultiple ? 0 : 1 }));
