@@ -2,7 +2,7 @@ import type { Instant } from '@/domain/calendarDate';
 import { buildCodeKey, buildProductSearchText, type Product, type ProductFields } from '@/domain/product';
 import type { SqlValue } from '@/platform/storage';
 import type { SqlExecutor } from './database';
-import { selectFirst, upsertRow } from './sql';
+import { deleteRow, hasRows, selectFirst, updateRow, upsertRow } from './sql';
 
 export const PRODUCT_THUMBNAIL_COLUMN = `
   (SELECT thumbnail_path FROM product_images WHERE product_id = products.id ORDER BY sort_index LIMIT 1) AS thumbnailPath`;
@@ -47,4 +47,16 @@ export function upsertProduct(executor: SqlExecutor, product: ProductFields, now
     updated_at: now,
   };
   return upsertRow(executor, 'products', values, { supplier_id: product.supplierId });
+}
+
+export function isProductOrdered(executor: SqlExecutor, productId: string): Promise<boolean> {
+  return hasRows(executor, 'order_lines', 'product_id', productId);
+}
+
+export function updateProductArchived(executor: SqlExecutor, productId: string, isArchived: boolean, now: Instant) {
+  return updateRow(executor, 'products', productId, { is_archived: Number(isArchived), updated_at: now });
+}
+
+export function deleteProductRow(executor: SqlExecutor, productId: string): Promise<void> {
+  return deleteRow(executor, 'products', productId);
 }

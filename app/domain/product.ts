@@ -35,6 +35,25 @@ export interface Product extends ProductListItem {
   isArchived: boolean;
 }
 
+export interface ProductImage {
+  id: string;
+  path: string;
+  thumbnailPath: string;
+}
+
+export interface TechSheet {
+  path: string;
+  sizeBytes: number;
+}
+
+export interface ProductDetails extends Product {
+  /** In display order; the first is the cover. */
+  images: ProductImage[];
+  techSheet: TechSheet | null;
+  /** An order refers to the product, so deleting it archives it. */
+  isOrdered: boolean;
+}
+
 /** Codes are unique per supplier without regard to letter case. */
 export function buildCodeKey(code: string): string {
   return code.trim().toLowerCase();

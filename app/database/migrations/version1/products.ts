@@ -18,12 +18,14 @@ export const PRODUCT_SCHEMA = [
   ) STRICT`,
   'CREATE INDEX products_by_name ON products (supplier_id, search_text) WHERE is_archived = 0',
   'CREATE INDEX products_by_category ON products (supplier_id, category, search_text) WHERE is_archived = 0',
+  // source_key identifies the file that a bulk import read the image from, so that a second run skips it.
   `CREATE TABLE product_images (
     id TEXT PRIMARY KEY,
     product_id TEXT NOT NULL REFERENCES products (id) ON DELETE CASCADE,
     path TEXT NOT NULL,
     thumbnail_path TEXT NOT NULL,
-    sort_index INTEGER NOT NULL
+    sort_index INTEGER NOT NULL,
+    source_key TEXT
   ) STRICT`,
   'CREATE INDEX product_images_by_product ON product_images (product_id, sort_index)',
   // One row per supplier: how the columns of its last price list were mapped.

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CatalogBrowser } from '@/components/CatalogBrowser';
 import { EmptyListView } from '@/components/EmptyListView';
-import { PillButton } from '@/components/PillButton';
 import { ProductCard } from '@/components/ProductCard';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -11,6 +10,7 @@ import type { Supplier } from '@/domain/supplier';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSettings, useUpdateSettingsMutation } from '@/store/settingsApi';
 import { useListSuppliersQuery } from '@/store/supplierApi';
+import { CatalogActions } from './CatalogActions';
 
 export function CatalogScreen() {
   const { t } = useTranslation();
@@ -20,19 +20,11 @@ export function CatalogScreen() {
   const [selectSupplier] = useAsyncAction(({ id }: Supplier) => updateSettings({ catalogSupplierId: id }).unwrap());
   const suppliersQuery = useListSuppliersQuery();
   const supplier = suppliersQuery.data?.find(({ id }) => id === catalogSupplierId) ?? suppliersQuery.data?.at(0);
-  const createProduct = () => supplier && navigation.navigate('ProductForm', { supplierId: supplier.id });
 
   return (
     <Screen isWide>
       <TitleBar variant="tab" title={t('tabs.Catalog')}>
-        {supplier && (
-          <PillButton
-            icon="plus"
-            label={t('common.new')}
-            accessibilityLabel={t('products.new')}
-            onPress={createProduct}
-          />
-        )}
+        {supplier && <CatalogActions supplier={supplier} />}
       </TitleBar>
       <QueryView query={suppliersQuery}>
         {() =>
@@ -46,7 +38,7 @@ export function CatalogScreen() {
                   product={product}
                   currency={currency}
                   viewMode={viewMode}
-                  onPress={() => navigation.navigate('ProductForm', { supplierId: supplier.id, productId: product.id })}
+                  onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
                 />
               )}
               emptyView={
@@ -54,7 +46,16 @@ export function CatalogScreen() {
                   icon="package-variant-closed"
                   title={t('catalog.noProducts.title')}
                   message={t('catalog.noProducts.message')}
-                  action={{ icon: 'plus', label: t('catalog.noProducts.action'), onPress: createProduct }}
+                  action={{
+                    icon: 'tray-arrow-down',
+                    label: t('catalog.noProducts.importAction'),
+                    onPress: () => navigation.navigate('CatalogImport', { supplierId: supplier.id }),
+                  }}
+                  secondaryAction={{
+                    icon: 'plus',
+                    label: t('catalog.noProducts.action'),
+                    onPress: () => navigation.navigate('ProductForm', { supplierId: supplier.id }),
+                  }}
                 />
               }
             />

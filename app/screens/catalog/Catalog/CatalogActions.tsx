@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuButton } from '@/components/MenuButton';
+import { OptionSheet } from '@/components/OptionSheet';
+import { PillButton } from '@/components/PillButton';
+import { RoundButton } from '@/components/RoundButton';
+import type { Supplier } from '@/domain/supplier';
+
+export function CatalogActions({ supplier }: { supplier: Supplier }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isImportMenuOpen, setIsImportMenuOpen] = useState(false);
+  const routeParams = { supplierId: supplier.id };
+  return (
+    <>
+      <MenuButton
+        title={supplier.name}
+        options={[
+          {
+            icon: 'pencil-outline',
+            label: t('suppliers.edit'),
+            onPress: () => navigation.navigate('SupplierForm', routeParams),
+          },
+          { icon: 'plus', label: t('suppliers.new'), onPress: () => navigation.navigate('SupplierForm', {}) },
+        ]}
+      />
+      <RoundButton icon="tray-arrow-down" label={t('catalog.import')} onPress={() => setIsImportMenuOpen(true)} />
+      <PillButton
+        icon="plus"
+        label={t('common.new')}
+        accessibilityLabel={t('products.new')}
+        onPress={() => navigation.navigate('ProductForm', routeParams)}
+      />
+      {isImportMenuOpen && (
+        <OptionSheet
+          title={t('catalog.import')}
+          options={[
+            {
+              icon: 'file-table-outline',
+              label: t('catalog.importPriceList'),
+              onPress: () => navigation.navigate('CatalogImport', routeParams),
+            },
+            {
+              icon: 'image-multiple-outline',
+              label: t('catalog.importMedia'),
+              onPress: () => navigation.navigate('MediaImport', routeParams),
+            },
+          ]}
+          onDismiss={() => setIsImportMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ImageThumbnail } from '@/components/ImageThumbnail';
+import { Touchable } from '@/components/Touchable';
+import { LAYOUT } from '@/config/layout';
+import { SPACING } from '@/config/theme';
+import type { ProductDetails } from '@/domain/product';
+import { ImagePager } from '../shared/ImagePager';
+import { ThumbnailStrip } from '../shared/ThumbnailStrip';
+
+const ASPECT_RATIO = 1.12;
+// Leaves room for the name and the price on a tablet in landscape.
+const MAX_WINDOW_HEIGHT_FRACTION = 0.55;
+
+export function Gallery({ product }: { product: ProductDetails }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION * ASPECT_RATIO;
+  const [index, setIndex] = useState(0);
+
+  if (product.images.length === 0) {
+    return (
+      <Card style={[LAYOUT.centered, styles.placeholder]}>
+        <Icon name="image-outline" size={44} color="secondaryText" />
+        <AppText variant="footnote" color="secondaryText">
+          {t('productImages.none')}
+        </AppText>
+      </Card>
+    );
+  }
+  return (
+    <View>
+      <View style={[styles.frame, { maxWidth }]}>
+        <View style={styles.pager}>
+          <ImagePager
+            images={product.images}
+            index={index}
+            onIndexChange={setIndex}
+            renderPage={(image, initialIndex) => (
+              <Touchable
+                aria-label={t('productImages.enlarge', { number: initialIndex + 1 })}
+                onPress={() => navigation.navigate('ProductImages', { productId: product.id, initialIndex })}
+                style={LAYOUT.fill}
+              >
+                <ImageThumbnail mediaPath={image.path} style={styles.image} />
+              </Touchable>
+            )}
+          />
+        </View>
+      </View>
+      <ThumbnailStrip images={product.images} selectedIndex={index} onSelect={setIndex} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { minHeight: 160, marginHorizontal: SPACING.page },
+  frame: { width: '100%', alignSelf: 'center' },
+  pager: { aspectRatio: ASPECT_RATIO },
+  image: { flex: 1, borderRadius: 0 },
+});
