@@ -1,5 +1,6 @@
 import type { ProductListItem } from '@/domain/product';
 import type { SqlExecutor } from './database';
+import { PURCHASED_LINES_SOURCE } from './orderLineRepository';
 import { PRODUCT_LIST_COLUMNS } from './productRepository';
 import { buildSearchConditions, combineConditions, type Page } from './sql';
 
@@ -7,6 +8,8 @@ export interface CatalogFilter {
   supplierId: string;
   category?: string;
   query?: string;
+  /** Keeps the products that this customer has signed for. */
+  buyerId?: string;
 }
 
 export function selectCatalogPage(
@@ -15,7 +18,11 @@ export function selectCatalogPage(
   page: Page
 ): Promise<ProductListItem[]> {
   const where = combineConditions([
-    ['supplier_id = ? AND is_archived = 0', filter.supplierId],
+    // The purchases imply the supplier. Naming it would make SQLite scan the supplier's whole index.
+    filter.buyerId
+      ? [`id IN (SELECT product_id ${PURCHASED_LINES_SOURCE})`, filter.buyerId, filter.supplierId]
+      : ['supplier_id = ?', filter.supplierId],
+    ['is_archived = 0'],
     filter.category && ['category = ?', filter.category],
     ...buildSearchConditions('search_text', filter.query),
   ]);

@@ -1,7 +1,9 @@
 import * as yup from 'yup';
 import type { CalendarDate, DateRange, Instant } from './calendarDate';
+import { createDiscountTextSchema, type Discount, MAX_DISCOUNT_PART_COUNT } from './discount';
 import { AppError } from './errors';
-import { createPercentSchema, createQuantitySchema } from './validation';
+import { createShortTextSchema, type TradeTerms } from './tradeTerms';
+import { createPercentSchema, createPriceSchema, createQuantitySchema } from './validation';
 
 export const MAX_ORDER_LINE_COUNT = 2000;
 
@@ -19,7 +21,7 @@ export interface OrderHeader {
   notes: string | null;
 }
 
-export interface Order extends OrderHeader {
+export interface Order extends OrderHeader, TradeTerms {
   number: number;
   status: OrderStatus;
   currency: string;
@@ -34,12 +36,26 @@ export interface Order extends OrderHeader {
   supplierLogoPath: string | null;
 }
 
+export interface OrderLineInput extends Discount {
+  quantity: number;
+  /** Omit to keep the line's price, or to take the catalog's for a new line. */
+  unitPriceCents?: number;
+  note?: string | null;
+}
+
+/** Checks an `OrderLineInput`. */
 export const orderLineSchema = yup.object({
   quantity: createQuantitySchema().required('validation.required'),
+  note: createShortTextSchema(),
   discountPercent: createPercentSchema().default(0),
+  additionalDiscountPercents: yup.array(createPercentSchema().required()).max(MAX_DISCOUNT_PART_COUNT - 1),
+  unitPriceCents: yup.number().integer().min(0),
 });
 
-export type OrderLineInput = yup.InferType<typeof orderLineSchema>;
+/** Parses the text fields of the line sheet. */
+export const orderLineFormSchema = orderLineSchema
+  .pick(['quantity', 'note'])
+  .shape({ discount: createDiscountTextSchema(), unitPrice: createPriceSchema() });
 
 /** `code`, `name`, `unit`, `unitPriceCents` and `vatPercent` are snapshots of the product. */
 export interface OrderLineFields extends OrderLineInput {
@@ -50,10 +66,15 @@ export interface OrderLineFields extends OrderLineInput {
   unit: string;
   unitPriceCents: number;
   vatPercent: number;
+  isPriceOverridden?: boolean;
+  /** A product has at most one paid line and one of free goods, whose discount is 100%. */
+  isFreeGoods?: boolean;
 }
 
 export interface OrderLine extends OrderLineFields {
+  sortIndex: number;
   lineTotalCents: number;
+  packSize: number | null;
   thumbnailPath: string | null;
   /** The product's current price, or null when it has left the catalog. */
   catalogPriceCents: number | null;
@@ -61,6 +82,23 @@ export interface OrderLine extends OrderLineFields {
 
 export interface OrderWithLines extends Order {
   lines: OrderLine[];
+}
+
+export interface OrderListItem extends Order {
+  /** The number of orders of the same date that match the list's filter. */
+  dayOrderCount: number;
+}
+
+export interface OrderMetrics {
+  /** The subtotal of signed and sent orders, per currency. */
+  signedSubtotals: { currency: string; subtotalCents: number }[];
+  /** The number of signed orders of any date. */
+  unsentOrderCount: number;
+}
+
+/** What a customer ordered of a product, the last time that they signed for it. */
+export interface Purchase extends Discount {
+  quantity: number;
 }
 
 export interface OrderFilter {
@@ -92,7 +130,7 @@ export function assertDraft({ id, status }: Order): void {
 }
 
 export function hasOutdatedPrice(line: OrderLine): boolean {
-  return line.catalogPriceCents !== null && line.catalogPriceCents !== line.unitPriceCents;
+  return !line.isPriceOverridden && line.catalogPriceCents !== null && line.catalogPriceCents !== line.unitPriceCents;
 }
 
 export function extractOrderHeader(order: Order): OrderHeader {

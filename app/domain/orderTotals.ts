@@ -1,10 +1,10 @@
 import Big from 'big.js';
+import { type Discount, listDiscountPercents } from './discount';
 import { AppError } from './errors';
 
-export interface PricedLine {
+export interface PricedLine extends Discount {
   unitPriceCents: number;
   quantity: number;
-  discountPercent: number;
   vatPercent: number;
 }
 
@@ -34,9 +34,12 @@ export function calculatePercentCents(cents: number, percent: number): number {
   return roundToCents(new Big(cents).times(percent).times(ONE_PERCENT));
 }
 
-export function calculateLineTotalCents({ unitPriceCents, quantity, discountPercent }: PricedLine): number {
-  const payableFraction = new Big(100).minus(discountPercent).times(ONE_PERCENT);
-  return roundToCents(new Big(unitPriceCents).times(quantity).times(payableFraction));
+export function calculateLineTotalCents(line: PricedLine): number {
+  const exactCents = listDiscountPercents(line).reduce(
+    (cents, percent) => cents.times(new Big(100).minus(percent)).times(ONE_PERCENT),
+    new Big(line.unitPriceCents).times(line.quantity)
+  );
+  return roundToCents(exactCents);
 }
 
 export function calculateOrderTotals(lines: PricedLine[]): OrderTotals {

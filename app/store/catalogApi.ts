@@ -11,7 +11,7 @@ export const { useListCatalogInfiniteQuery, useListCategoriesQuery } = api.injec
         ({ queryArg, pageParam }) =>
         ({ database }) =>
           selectCatalogPage(database, queryArg, pageParam),
-      providesTags: ['Product'],
+      providesTags: (_pages, _error, { buyerId }) => (buyerId ? ['Product', 'Order'] : ['Product']),
     }),
     listCategories: build.query<string[], string>({
       query:

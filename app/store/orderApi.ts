@@ -1,23 +1,16 @@
-import { selectLastOrders, selectOrderPage } from '@/database/orderRepository';
+import { selectLastPurchases } from '@/database/orderLineRepository';
+import { selectLastOrders, selectOrderMetrics, selectOrderPage, selectOrderPageWithDayCounts } from '@/database/orderRepository';
 import type { Page } from '@/database/sql';
-import type { Order, OrderFilter, OrderHeader, OrderLineInput, OrderWithLines } from '@/domain/order';
+import type { Order, OrderFilter, OrderListItem, OrderMetrics, OrderWithLines, Purchase } from '@/domain/order';
+import type { TradingParties } from '@/domain/tradeTerms';
 import type { ShareOutcome } from '@/platform/documents';
-import {
-  type LineRequest,
-  removeOrderLine,
-  saveProductLine,
-  stepProductQuantity,
-  updateDraftPrices,
-} from '@/services/orders/draftLines';
-import { deleteDraft, duplicateOrder, saveDraftHeader } from '@/services/orders/drafts';
+import { deleteDraft, duplicateOrder } from '@/services/orders/drafts';
 import { ensureOrderPdf, printOrder } from '@/services/orders/orderPdf';
 import { cancelOrder, getOrderWithLines, markOrderSent } from '@/services/orders/orders';
-import { shareOrder } from '@/services/orders/shareOrder';
+import { shareOrder, type ShareOrderRequest } from '@/services/orders/shareOrder';
 import { signOrder, type SignOrderRequest } from '@/services/orders/signOrder';
 import { api, bindService, PAGING_OPTIONS } from './api';
 
-// Draft edits invalidate only 'DraftLines', so that a tap on + reloads no list. The editor invalidates 'Order' when it
-// loses focus.
 export const orderApi = api.injectEndpoints({
   endpoints: (build) => ({
     listOrders: build.infiniteQuery<Order[], OrderFilter, Page>({
@@ -27,6 +20,19 @@ export const orderApi = api.injectEndpoints({
         ({ database }) =>
           selectOrderPage(database, queryArg, pageParam),
       providesTags: ['Order', 'Customer', 'Supplier'],
+    }),
+    listOrdersByDay: build.infiniteQuery<OrderListItem[], OrderFilter, Page>({
+      infiniteQueryOptions: PAGING_OPTIONS,
+      query: ({ queryArg, pageParam }) => ({ database }) => selectOrderPageWithDayCounts(database, queryArg, pageParam),
+      providesTags: ['Order', 'Customer', 'Supplier'],
+    }),
+    getOrderMetrics: build.query<OrderMetrics, OrderFilter>({
+      query: (filter) => ({ database }) => selectOrderMetrics(database, filter),
+      providesTags: ['Order'],
+    }),
+    getLastPurchases: build.query<Partial<Record<string, Purchase>>, TradingParties>({
+      query: (parties) => ({ database }) => selectLastPurchases(database, parties),
+      providesTags: ['Order'],
     }),
     listLastOrders: build.query<Order[], string>({
       query:
@@ -40,30 +46,10 @@ export const orderApi = api.injectEndpoints({
       providesTags: ['Order', 'DraftLines', 'Customer', 'Supplier', 'Product'],
     }),
     getOrderPdf: build.query<string, string>({ query: bindService(ensureOrderPdf), keepUnusedDataFor: 0 }),
-    saveDraftHeader: build.mutation<null, OrderHeader>({
-      query: bindService(saveDraftHeader),
-      invalidatesTags: ['DraftLines'],
-    }),
-    saveProductLine: build.mutation<null, LineRequest & OrderLineInput>({
-      query: bindService(saveProductLine),
-      invalidatesTags: ['DraftLines'],
-    }),
-    stepProductQuantity: build.mutation<null, LineRequest & { direction: 1 | -1 }>({
-      query: bindService(stepProductQuantity),
-      invalidatesTags: ['DraftLines'],
-    }),
-    removeOrderLine: build.mutation<null, { header: OrderHeader; lineId: string }>({
-      query: bindService(removeOrderLine),
-      invalidatesTags: ['DraftLines'],
-    }),
-    updateDraftPrices: build.mutation<null, { header: OrderHeader }>({
-      query: bindService(updateDraftPrices),
-      invalidatesTags: ['DraftLines'],
-    }),
     deleteDraft: build.mutation<null, string>({ query: bindService(deleteDraft), invalidatesTags: ['Order'] }),
     duplicateOrder: build.mutation<string, string>({ query: bindService(duplicateOrder), invalidatesTags: ['Order'] }),
     signOrder: build.mutation<null, SignOrderRequest>({ query: bindService(signOrder), invalidatesTags: ['Order'] }),
-    shareOrder: build.mutation<ShareOutcome, string>({ query: bindService(shareOrder), invalidatesTags: ['Order'] }),
+    shareOrder: build.mutation<ShareOutcome, ShareOrderRequest>({ query: bindService(shareOrder), invalidatesTags: ['Order'] }),
     printOrder: build.mutation<null, string>({ query: bindService(printOrder) }),
     markOrderSent: build.mutation<null, string>({ query: bindService(markOrderSent), invalidatesTags: ['Order'] }),
     cancelOrder: build.mutation<null, string>({ query: bindService(cancelOrder), invalidatesTags: ['Order'] }),
@@ -72,14 +58,12 @@ export const orderApi = api.injectEndpoints({
 
 export const {
   useListOrdersInfiniteQuery,
+  useListOrdersByDayInfiniteQuery,
+  useGetOrderMetricsQuery,
+  useGetLastPurchasesQuery,
   useListLastOrdersQuery,
   useGetOrderQuery,
   useGetOrderPdfQuery,
-  useSaveDraftHeaderMutation,
-  useSaveProductLineMutation,
-  useStepProductQuantityMutation,
-  useRemoveOrderLineMutation,
-  useUpdateDraftPricesMutation,
   useDeleteDraftMutation,
   useDuplicateOrderMutation,
   useSignOrderMutation,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -10,13 +11,25 @@ interface SearchFieldProps {
   value: string;
   placeholder: string;
   onChange(value: string): void;
-  /** Called on Enter, which then keeps the focus. */
+  /** Called on Enter, which then keeps the focus and selects the text, so that the next scanned code replaces it. */
   onSubmit?(value: string): void;
 }
 
 export function SearchField({ value, placeholder, onChange, onSubmit }: SearchFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+
+  function submitText(text: string) {
+    setSelection({ start: 0, end: text.length });
+    onSubmit?.(text);
+  }
+
+  function changeText(text: string) {
+    setSelection(undefined);
+    onChange(text);
+  }
+
   return (
     <View style={[LAYOUT.row, styles.field, { backgroundColor: colors.card }]}>
       <Icon name="magnify" color="secondaryText" />
@@ -29,10 +42,12 @@ export function SearchField({ value, placeholder, onChange, onSubmit }: SearchFi
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        submitBehavior={onSubmit ? 'submit' : 'blurAndSubmit'}
+        blurOnSubmit={!onSubmit}
+        selection={value ? selection : undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        onChangeText={onChange}
-        onSubmitEditing={(event) => onSubmit?.(event.nativeEvent.text)}
+        onChangeText={changeText}
+        onSelectionChange={() => setSelection(undefined)}
+        onSubmitEditing={onSubmit && ((event) => submitText(event.nativeEvent.text))}
         style={[styles.input, { color: colors.text }]}
       />
       {value !== '' && (

@@ -3,6 +3,7 @@ import { joinDefined } from '@/utils/joinDefined';
 import { convertToCalendarDate } from '../calendarDate';
 import { formatCustomerAddress } from '../customer';
 import { calculateOrderTotals } from '../orderTotals';
+import { describeTradeTerms } from '../tradeTerms';
 import { CONTENT_WIDTH, estimateLineCount, LINE_HEIGHT } from './pagination';
 import type { Block, OrderDocument } from './types';
 
@@ -10,6 +11,11 @@ import type { Block, OrderDocument } from './types';
 
 const HEADER_COLUMN_WIDTH = 420;
 const CARD_PADDING = 12;
+const SIDE_NOTES_WIDTH = 260;
+const MAX_SIDE_NOTES_LINE_COUNT = 12;
+
+// Splits at white space where it can, into runs that fit on one page.
+const NOTES_RUN_PATTERN = /.{1,1000}(?: |$)|.{1,1000}/gu;
 
 function renderText(className: string, text: string): string {
   return text ? `<div class="${className}">${escapeHtml(text)}</div>` : '';
@@ -47,17 +53,18 @@ export function renderContinuationHeader({ order, t }: OrderDocument, pageNumber
 
 export function renderParties({ order, customer, agent, t, formatter }: OrderDocument): Block {
   const vatNumber = customer.vatNumber && t('orderDocument.vatNumber', { vatNumber: customer.vatNumber });
+  const terms = describeTradeTerms(order, t, formatter);
   const cards = [
     {
       label: t('orderDocument.customer'),
       name: customer.businessName,
-      details: joinDefined([formatCustomerAddress(customer), vatNumber, customer.phone, customer.email], '\n'),
+      details: joinDefined([formatCustomerAddress(customer), vatNumber, terms.customerCode, customer.phone, customer.email], '\n'),
     },
     { label: t('orderDocument.agent'), name: agent.agentName, details: agent.agentDetails },
     {
-      label: t('orderDocument.delivery'),
+      label: t(order.deliveryDate || order.deliveryAddress ? 'orderDocument.delivery' : 'orderDocument.terms'),
       name: order.deliveryDate ? formatter.formatDate(order.deliveryDate, 'long') : '',
-      details: '',
+      details: joinDefined([order.deliveryAddress, terms.paymentTerms, terms.usualDiscount], '\n'),
     },
   ].filter((card) => card.name || card.details);
 
@@ -76,22 +83,27 @@ export function renderParties({ order, customer, agent, t, formatter }: OrderDoc
   };
 }
 
-/** Returns a block per paragraph, so that long notes continue on the next page. */
+function canNotesFitBesideTotals(notes: string): boolean {
+  return estimateLineCount(notes, SIDE_NOTES_WIDTH) <= MAX_SIDE_NOTES_LINE_COUNT;
+}
+
+/** Returns a block per paragraph of notes that are too long for `renderClosing`, so that they can span pages. */
 export function renderNotes({ order, t }: OrderDocument): Block[] {
-  if (!order.notes) return [];
+  if (!order.notes || canNotesFitBesideTotals(order.notes)) return [];
   const container = {
     openingHtml: `<div class="notes">${renderText('muted', t('fields.notes'))}`,
     closingHtml: '</div>',
     height: 20 + LINE_HEIGHT,
   };
-  return order.notes.split('\n').map((paragraph) => ({
-    html: renderText('', paragraph || ' '),
+  const paragraphs = order.notes.split('\n').flatMap((paragraph) => paragraph.match(NOTES_RUN_PATTERN) ?? [' ']);
+  return paragraphs.map((paragraph) => ({
+    html: renderText('', paragraph),
     height: LINE_HEIGHT * estimateLineCount(paragraph, CONTENT_WIDTH),
     container,
   }));
 }
 
-/** The totals and the signature stay on one page. */
+/** Short notes, the totals and the signature stay on one page, which also shows the end of what is signed for. */
 export function renderClosing({ order, signaturePngBase64, t, formatter }: OrderDocument): Block {
   const { subtotalCents, vatByRate, totalCents } = calculateOrderTotals(order.lines);
   const renderAmount = (className: string, label: string, cents: number) =>
@@ -104,12 +116,17 @@ export function renderClosing({ order, signaturePngBase64, t, formatter }: Order
     date: formatter.formatDate(convertToCalendarDate(new Date(order.signedAt)), 'long'),
     time: formatter.formatTime(order.signedAt),
   });
+  const notesHtml =
+    order.notes && canNotesFitBesideTotals(order.notes)
+      ? renderText('muted', t('fields.notes')) + renderText('', order.notes)
+      : '';
   return {
-    html: `<div class="closing">
+    html: `<div class="closing"><div class="side-notes">${notesHtml}</div><div class="totals">
       <div class="card">${renderAmount('amount', t('orders.subtotal'), subtotalCents)}${vatRows.join('')}
         ${renderAmount('amount total', t('orders.total'), totalCents)}</div>
       <div class="signature">${renderPng('', signaturePngBase64)}</div>${renderText('muted', caption)}
-    </div>`,
+    </div></div>`,
+    isKeptWithPrevious: true,
     height: 262 + 22 * vatRows.length,
   };
 }

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { joinDefined } from '@/utils/joinDefined';
+import { formatDiscount } from '../discount';
 import type { OrderLine } from '../order';
 import { CONTENT_WIDTH, estimateLineCount, estimateTextWidth, LINE_HEIGHT } from './pagination';
 import type { Block, OrderDocument } from './types';
@@ -13,18 +14,18 @@ const COLUMNS = [
   { key: 'product', maxWidth: 0, isNumeric: false },
   { key: 'quantity', maxWidth: 90, isNumeric: true },
   { key: 'price', maxWidth: 125, isNumeric: true },
-  { key: 'discount', maxWidth: 80, isNumeric: true },
+  { key: 'discount', maxWidth: 90, isNumeric: true },
   { key: 'vat', maxWidth: 56, isNumeric: true },
   { key: 'amount', maxWidth: 155, isNumeric: true },
 ] as const;
 
-function formatCells(line: OrderLine, { order, formatter }: OrderDocument): string[] {
+function formatCells(line: OrderLine, { order, t, formatter }: OrderDocument): string[] {
   return [
     line.code,
-    line.name,
+    joinDefined([line.name, line.note && t('orderDocument.lineNote', { note: line.note })], '\n'),
     joinDefined([formatter.formatNumber(line.quantity), line.unit], ' '),
     formatter.formatMoney(line.unitPriceCents, order.currency),
-    line.discountPercent > 0 ? formatter.formatPercent(line.discountPercent) : '',
+    line.isFreeGoods ? t('orders.freeGoods') : formatDiscount(line, formatter),
     formatter.formatPercent(line.vatPercent),
     formatter.formatMoney(line.lineTotalCents, order.currency),
   ];

@@ -51,21 +51,27 @@ function joinBlocks(blocks: Block[]): string {
     .join('');
 }
 
+function calculateAddedHeight(block: Block, previousBlock: Block | undefined): number {
+  return block.height + (block.container && block.container !== previousBlock?.container ? block.container.height : 0);
+}
+
 /** Returns the HTML of each page. */
 export function paginateBlocks(blocks: Block[]): string[] {
   const pages: Block[][] = [[]];
   let usedHeight = 0;
   for (const block of blocks) {
     const page = pages[pages.length - 1];
-    const heightWithContainer = block.height + (block.container?.height ?? 0);
-    const height = page.at(-1)?.container === block.container ? block.height : heightWithContainer;
-    if (page.length > 0 && usedHeight + height > CONTENT_HEIGHT) {
-      pages.push([block]);
-      usedHeight = CONTINUATION_HEADER_HEIGHT + heightWithContainer;
-    } else {
+    usedHeight += calculateAddedHeight(block, page.at(-1));
+    if (page.length === 0 || usedHeight <= CONTENT_HEIGHT) {
       page.push(block);
-      usedHeight += height;
+      continue;
     }
+    const nextPage = block.isKeptWithPrevious && page.length > 1 ? [...page.splice(-1), block] : [block];
+    pages.push(nextPage);
+    usedHeight = nextPage.reduce(
+      (height, nextBlock, index) => height + calculateAddedHeight(nextBlock, nextPage[index - 1]),
+      CONTINUATION_HEADER_HEIGHT
+    );
   }
   return pages.map(joinBlocks);
 }

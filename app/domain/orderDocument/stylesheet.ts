@@ -7,7 +7,7 @@ body {
 }
 .page { padding: 48px 48px 0; }
 .page + .page { page-break-before: always; }
-header, .parties, .continuation, .amount { display: flex; justify-content: space-between; gap: 12px; }
+header, .parties, .continuation, .closing, .amount { display: flex; justify-content: space-between; gap: 12px; }
 header { margin-bottom: 28px; }
 .logo { display: block; max-width: 240px; max-height: 56px; }
 .title { font-size: 26px; line-height: 32px; font-weight: 700; }
@@ -26,7 +26,9 @@ th { border-bottom: 1px solid #212121; }
 td { border-bottom: 1px solid #E2E2E6; }
 .numeric { text-align: right; }
 .notes { margin-top: 20px; white-space: pre-wrap; }
-.closing { width: fit-content; min-width: 300px; margin-left: auto; padding-top: 20px; }
+.closing { padding-top: 20px; }
+.side-notes { flex: 1; padding-left: 5px; white-space: pre-wrap; }
+.totals { flex: none; min-width: 300px; }
 .amount { line-height: 22px; }
 .value { font-weight: 500; white-space: nowrap; }
 .total { margin-top: 8px; padding-top: 8px; border-top: 1px solid #E2E2E6; line-height: 26px; }

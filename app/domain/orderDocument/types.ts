@@ -20,6 +20,8 @@ export interface OrderDocument {
 export interface Block {
   html: string;
   height: number;
+  /** When this block starts a page, the previous one moves with it. */
+  isKeptWithPrevious?: boolean;
   /** Wraps each run of consecutive blocks that share it on one page. */
   container?: { openingHtml: string; closingHtml: string; height: number };
 }

@@ -75,7 +75,7 @@ describe('transitions', () => {
     const { id } = await insertOrder(dependencies, { status });
     dependencies.documentSharer.outcome = outcome;
 
-    await shareOrder(dependencies, id);
+    await shareOrder(dependencies, { orderId: id });
 
     expect(await requireOrder(dependencies.database, id)).toMatchObject({ status: expectedStatus });
   });

@@ -13,6 +13,10 @@ export const ORDER_SCHEMA = [
     order_date TEXT NOT NULL,
     delivery_date TEXT,
     notes TEXT,
+    customer_code TEXT,
+    payment_terms TEXT,
+    usual_discount TEXT,
+    delivery_address TEXT,
     currency TEXT NOT NULL CHECK (length(currency) = 3),
     signature_path TEXT,
     signed_at TEXT,
@@ -29,7 +33,8 @@ export const ORDER_SCHEMA = [
     CHECK (status = 'cancelled' OR (status = 'draft') = (signed_at IS NULL))
   ) STRICT`,
   'CREATE INDEX orders_by_date ON orders (order_date, created_at)',
-  'CREATE INDEX orders_by_status ON orders (status, order_date, created_at)',
+  'CREATE INDEX orders_by_status ON orders (status, order_date, created_at, supplier_id, currency, subtotal_cents)',
+  'CREATE INDEX orders_by_supplier ON orders (supplier_id, order_date, created_at, status)',
   'CREATE INDEX orders_by_customer ON orders (customer_id, order_date, created_at, status, supplier_id)',
   `CREATE TABLE order_lines (
     id TEXT PRIMARY KEY,
@@ -43,9 +48,22 @@ export const ORDER_SCHEMA = [
     quantity REAL NOT NULL CHECK (quantity > 0 AND quantity <= 999999),
     discount_percent REAL NOT NULL CHECK (discount_percent BETWEEN 0 AND 100),
     vat_percent REAL NOT NULL CHECK (vat_percent >= 0 AND vat_percent < 100),
+    additional_discounts_json TEXT NOT NULL DEFAULT '[]',
+    is_price_overridden INTEGER NOT NULL DEFAULT 0 CHECK (is_price_overridden IN (0, 1)),
+    is_free_goods INTEGER NOT NULL DEFAULT 0 CHECK (is_free_goods = 0 OR (is_free_goods = 1 AND discount_percent = 100)),
+    note TEXT,
     line_total_cents INTEGER NOT NULL,
     line_vat_cents INTEGER NOT NULL
   ) STRICT`,
   'CREATE INDEX order_lines_by_order ON order_lines (order_id, sort_index)',
   'CREATE INDEX order_lines_by_product ON order_lines (product_id, order_id)',
+  `CREATE TABLE trade_terms (
+    customer_id TEXT NOT NULL REFERENCES customers (id) ON DELETE CASCADE,
+    supplier_id TEXT NOT NULL REFERENCES suppliers (id) ON DELETE CASCADE,
+    customer_code TEXT,
+    payment_terms TEXT,
+    usual_discount TEXT,
+    delivery_address TEXT,
+    PRIMARY KEY (customer_id, supplier_id)
+  ) STRICT`,
 ];

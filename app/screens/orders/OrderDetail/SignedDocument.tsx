@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/ActionFooter';
 import { EmptyListView } from '@/components/EmptyListView';
@@ -13,6 +14,7 @@ import {
   usePrintOrderMutation,
   useShareOrderMutation,
 } from '@/store/orderApi';
+import { ShareOptions } from './ShareOptions';
 
 /** The order's PDF, generated on first view, with Print and Share. */
 export function SignedDocument({ order }: { order: Order }) {
@@ -22,10 +24,11 @@ export function SignedDocument({ order }: { order: Order }) {
   const [shareOrder] = useShareOrderMutation();
   const [printOrder] = usePrintOrderMutation();
   const [markOrderSent] = useMarkOrderSentMutation();
+  const [includesCsv, setIncludesCsv] = useState(false);
 
   const [printPdf] = useAsyncAction(() => printOrder(order.id).unwrap());
   const [sharePdf] = useAsyncAction(async () => {
-    const outcome = await shareOrder(order.id).unwrap();
+    const outcome = await shareOrder({ orderId: order.id, includesCsv }).unwrap();
     if (outcome !== 'unknown' || order.status !== 'signed') return;
     const isSent = await requestConfirmation({
       title: t('orders.sentQuestion.title'),
@@ -50,6 +53,7 @@ export function SignedDocument({ order }: { order: Order }) {
   return (
     <>
       {pdfPath ? <PdfViewer mediaPath={pdfPath} /> : <LoadingView message={t('orders.creatingPdf')} />}
+      <ShareOptions supplierId={order.supplierId} includesCsv={includesCsv} onChangeCsv={setIncludesCsv} />
       <ActionFooter
         secondary={{ icon: 'printer-outline', label: t('orders.print'), isDisabled: !pdfPath, onPress: printPdf }}
         primary={{ icon: 'share-variant-outline', label: t('common.share'), isDisabled: !pdfPath, onPress: sharePdf }}

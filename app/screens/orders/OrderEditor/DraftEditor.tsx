@@ -11,13 +11,12 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { TitleBar } from '@/components/TitleBar';
 import { SPACING } from '@/config/theme';
 import { useFeedback } from '@/context/FeedbackContext';
-import type { OrderWithLines } from '@/domain/order';
+import { extractOrderHeader, type OrderWithLines } from '@/domain/order';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { LineSheet } from '../shared/LineSheet';
 import { OrderLineRow } from '../shared/OrderLineRow';
 import { OrderMenu } from '../shared/OrderMenu';
-import { TotalsCard } from '../shared/TotalsCard';
-import { HeaderFields } from './HeaderFields';
+import { DraftFooter } from './DraftFooter';
 import { OutdatedPriceNotice } from './OutdatedPriceNotice';
 import { PartyRows } from './PartyRows';
 import { isCompleteHeader, type PartialHeader, useDraftHeader } from './useDraftHeader';
@@ -88,12 +87,7 @@ export function DraftEditor({ initialHeader, order }: DraftEditorProps) {
             )}
           </View>
         }
-        footer={
-          <View style={styles.footer}>
-            <HeaderFields header={header} onChange={changeHeader} />
-            {order && lines.length > 0 && <TotalsCard order={order} />}
-          </View>
-        }
+        footer={<DraftFooter header={header} order={order} onChange={changeHeader} />}
       />
       <ActionFooter
         secondary={{ label: t('common.save'), onPress: saveAndClose }}
@@ -101,10 +95,11 @@ export function DraftEditor({ initialHeader, order }: DraftEditorProps) {
       />
       {order && editedLine && (
         <LineSheet
-          header={order}
+          header={extractOrderHeader(order)}
           currency={order.currency}
           product={editedLine}
-          line={editedLine}
+          usualDiscount={order.usualDiscount}
+          startsWithFreeGoods={editedLine.isFreeGoods}
           onDismiss={() => setEditedLineId(null)}
         />
       )}
@@ -114,5 +109,4 @@ export function DraftEditor({ initialHeader, order }: DraftEditorProps) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.card, paddingBottom: SPACING.gap },
-  footer: { gap: SPACING.card, paddingTop: 4 },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { extractOrderHeader, hasOutdatedPrice, type OrderWithLines } from '@/domain/order';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useUpdateDraftPricesMutation } from '@/store/orderApi';
+import { useUpdateDraftPricesMutation } from '@/store/draftApi';
 
 export function OutdatedPriceNotice({ order }: { order: OrderWithLines }) {
   const { t } = useTranslation();

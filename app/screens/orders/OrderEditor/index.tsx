@@ -7,8 +7,8 @@ import { extractOrderHeader } from '@/domain/order';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/types';
 import { useGetOrderQuery } from '@/store/orderApi';
-import { useOrderListRefresh } from '../shared/useOrderListRefresh';
 import { DraftEditor } from './DraftEditor';
+import { useOrderListRefresh } from './useOrderListRefresh';
 
 export function OrderEditorScreen({ route }: ScreenProps<'OrderEditor'>) {
   const { t } = useTranslation();

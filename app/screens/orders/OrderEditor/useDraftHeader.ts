@@ -3,7 +3,7 @@ import { useFeedback } from '@/context/FeedbackContext';
 import { AppError } from '@/domain/errors';
 import type { OrderHeader } from '@/domain/order';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useSaveDraftHeaderMutation } from '@/store/orderApi';
+import { useSaveDraftHeaderMutation } from '@/store/draftApi';
 
 /** The header of a new order lacks its customer or its supplier until they are chosen. */
 export type PartialHeader = Omit<OrderHeader, 'customerId' | 'supplierId'> & Partial<OrderHeader>;

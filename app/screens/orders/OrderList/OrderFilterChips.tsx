@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { FilterChipRow } from '@/components/FilterChipRow';
 import { MenuChip } from '@/components/MenuChip';
 import { PeriodChip } from '@/components/PeriodChip';
+import { SupplierChip } from '@/components/SupplierChip';
 import { ORDER_STATUSES, type OrderStatus } from '@/domain/order';
 import type { Period } from '@/domain/period';
-import { useListSuppliersQuery } from '@/store/supplierApi';
 
 export interface OrderListFilter {
   period?: Period;
@@ -20,7 +20,6 @@ export function OrderFilterChips({
   onChange(filter: OrderListFilter): void;
 }) {
   const { t } = useTranslation();
-  const { data: suppliers = [] } = useListSuppliersQuery();
   return (
     <FilterChipRow>
       <PeriodChip
@@ -37,15 +36,7 @@ export function OrderFilterChips({
           onPress: () => onChange({ ...filter, status }),
         }))}
       />
-      <MenuChip
-        title={t('suppliers.supplier')}
-        activeLabel={suppliers.find(({ id }) => id === filter.supplierId)?.name}
-        options={[undefined, ...suppliers].map((supplier) => ({
-          label: supplier?.name ?? t('common.all'),
-          isSelected: supplier?.id === filter.supplierId,
-          onPress: () => onChange({ ...filter, supplierId: supplier?.id }),
-        }))}
-      />
+      <SupplierChip supplierId={filter.supplierId} onChange={(supplierId) => onChange({ ...filter, supplierId })} />
     </FilterChipRow>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { EmptyListView, NoMatchView } from '@/components/EmptyListView';
+import { MenuButton } from '@/components/MenuButton';
 import { OrderRow } from '@/components/OrderRow';
 import { PagedList } from '@/components/PagedList';
 import { PillButton } from '@/components/PillButton';
@@ -15,8 +16,9 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import { resolvePeriod } from '@/domain/period';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
-import { useListOrdersInfiniteQuery } from '@/store/orderApi';
+import { useListOrdersByDayInfiniteQuery } from '@/store/orderApi';
 import { OrderFilterChips, type OrderListFilter } from './OrderFilterChips';
+import { OrderMetricTiles } from './OrderMetricTiles';
 
 export function OrderListScreen() {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ export function OrderListScreen() {
   const today = useToday();
   const [filter, setFilter] = useState<OrderListFilter>({});
   const { period, status, supplierId } = filter;
-  const ordersQuery = useListOrdersInfiniteQuery({
+  const ordersQuery = useListOrdersByDayInfiniteQuery({
     status,
     supplierId,
     dateRange: period && resolvePeriod(period, today),
@@ -42,12 +44,16 @@ export function OrderListScreen() {
     <Screen>
       <TitleBar variant="tab" title={t('tabs.Orders')}>
         {!isFirstUse && (
+<>
+<MenuButton title={t('tabs.Orders')} options={[{ icon: 'chart-line', label: t('orders.salesSummary'), onPress: () => navigation.navigate('SalesSummary') }]} />
           <PillButton icon="plus" label={t('common.new')} accessibilityLabel={t('orders.new')} onPress={createOrder} />
+</>
         )}
       </TitleBar>
       {!isFirstUse && (
         <View style={LAYOUT.controls}>
           <OrderFilterChips filter={filter} onChange={setFilter} />
+          <OrderMetricTiles filter={filter} onChange={setFilter} />
         </View>
       )}
       <PagedList
@@ -55,9 +61,12 @@ export function OrderListScreen() {
         renderItem={(order, previousOrder) => (
           <>
             {order.orderDate !== previousOrder?.orderDate && (
-              <AppText role="heading" variant="label" weight="bold" style={styles.day}>
+<View style={[LAYOUT.spreadRow, styles.day]}>
+              <AppText role="heading" variant="label" weight="bold" style={LAYOUT.shrink}>
                 {formatDay(order.orderDate)}
               </AppText>
+<AppText variant="caption" color="secondaryText">{t('orders.orderCount', { count: order.dayOrderCount })}</AppText>
+</View>
             )}
             <OrderRow order={order} />
           </>

@@ -8,12 +8,14 @@ import type { OrderWithLines } from '@/domain/order';
 import { useFormatter } from '@/hooks/useFormatter';
 import { AmountRow } from '../shared/AmountRow';
 import { useLineDescription } from '../shared/useLineDescription';
+import { useTermsSummary } from '../shared/useTermsSummary';
 
 /** What the customer signs for. Its lines scroll, and the total stays in view. */
 export function OrderSummary({ order }: { order: OrderWithLines }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const describeLine = useLineDescription(order.currency);
+  const terms = useTermsSummary()(order);
   return (
     <Card style={styles.card}>
       <AppText weight="medium" numberOfLines={2}>
@@ -23,6 +25,7 @@ export function OrderSummary({ order }: { order: OrderWithLines }) {
       <FlatList
         data={order.lines}
         windowSize={5}
+        ListFooterComponent={terms ? <AppText variant="caption" color="secondaryText">{terms}</AppText> : null}
         contentContainerStyle={LAYOUT.stack}
         renderItem={({ item: line }) => (
           <View style={LAYOUT.spreadRow}>

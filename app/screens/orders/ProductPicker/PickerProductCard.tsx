@@ -1,30 +1,71 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '@/components/PillButton';
 import { ProductCard } from '@/components/ProductCard';
 import { QuantityStepper } from '@/components/QuantityStepper';
 import { useFeedback } from '@/context/FeedbackContext';
-import type { OrderHeader } from '@/domain/order';
+import { type Discount, formatDiscount } from '@/domain/discount';
+import type { OrderHeader, Purchase } from '@/domain/order';
 import type { ProductListItem } from '@/domain/product';
 import type { Settings } from '@/domain/settings';
 import { useFormatter } from '@/hooks/useFormatter';
-import { orderApi, useStepProductQuantityMutation } from '@/store/orderApi';
+import { useStepProductQuantityMutation } from '@/store/draftApi';
+import { joinDefined } from '@/utils/joinDefined';
 import { LineSheet } from '../shared/LineSheet';
+import { useProductLine } from '../shared/useProductLine';
 
 interface PickerProductCardProps {
   header: OrderHeader;
   currency: string;
+  usualDiscount: string | null;
   product: ProductListItem;
   viewMode: Settings['catalogViewMode'];
+  lastPurchase: Purchase | undefined;
+  /** The first tap adds the last purchase, in place of one pack. */
+  repeatsPurchase: boolean;
 }
 
-export function PickerProductCard({ header, currency, product, viewMode }: PickerProductCardProps) {
-  const { formatPercent } = useFormatter();
+export function PickerProductCard({ header, currency, usualDiscount, product, viewMode, lastPurchase, repeatsPurchase }: PickerProductCardProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
   const { showError } = useFeedback();
-  const [stepProductQuantity] = useStepProductQuantityMutation();
+  // Selecting nothing from the result avoids a render when the write starts and another when it ends.
+  const [stepProductQuantity] = useStepProductQuantityMutation({ selectFromResult: () => ({}) });
   // The list recycles this component, so the state names its product.
   const [sheetProductId, setSheetProductId] = useState<string | null>(null);
-  const { line } = orderApi.endpoints.getOrder.useQueryState(header.id, {
-    selectFromResult: ({ data }) => ({ line: data?.lines.find(({ productId }) => productId === product.id) }),
-  });
+  const line = useProductLine(header.id, product.id);
+  const freeLine = useProductLine(header.id, product.id, true);
+
+  function stepLine(direction: 1 | -1, purchase?: Purchase) {
+    stepProductQuantity({ header, productId: product.id, direction, purchase }).unwrap().catch(showError);
+  }
+
+  function formatDeduction(discount: Discount): string {
+    const text = formatDiscount(discount, formatter);
+    return text && `−${text}`;
+  }
+
+  function getNote(): string | undefined {
+    if (freeLine) return t('orders.freeQuantity', { quantity: formatter.formatNumber(freeLine.quantity) });
+    if (line || !lastPurchase) return undefined;
+    const quantity = formatter.formatNumber(lastPurchase.quantity);
+    return t('orders.lastTime', { purchase: joinDefined([quantity, formatDeduction(lastPurchase)], ', ') });
+  }
+
+  function renderControls() {
+    if (line || !lastPurchase || !repeatsPurchase) {
+      return <QuantityStepper quantity={line?.quantity ?? 0} productName={product.name} onStep={stepLine} />;
+    }
+    const quantity = formatter.formatNumber(lastPurchase.quantity);
+    return (
+      <PillButton
+        icon="plus"
+        label={quantity}
+        accessibilityLabel={t('orders.addAgain', { quantity, productName: product.name })}
+        onPress={() => stepLine(1, lastPurchase)}
+      />
+    );
+  }
 
   return (
     <>
@@ -32,25 +73,18 @@ export function PickerProductCard({ header, currency, product, viewMode }: Picke
         product={line ? { ...product, unitPriceCents: line.unitPriceCents } : product}
         currency={currency}
         viewMode={viewMode}
-        priceNote={line?.discountPercent ? `−${formatPercent(line.discountPercent)}` : undefined}
-        isHighlighted={line !== undefined}
-        controls={
-          <QuantityStepper
-            quantity={line?.quantity ?? 0}
-            productName={product.name}
-            onStep={(direction) =>
-              stepProductQuantity({ header, productId: product.id, direction }).unwrap().catch(showError)
-            }
-          />
-        }
+        note={getNote()}
+        priceNote={line && formatDeduction(line)}
+        isHighlighted={Boolean(line ?? freeLine)}
+        controls={renderControls()}
         onPress={() => setSheetProductId(product.id)}
       />
       {sheetProductId === product.id && (
         <LineSheet
           header={header}
           currency={currency}
-          product={line ?? { ...product, productId: product.id }}
-          line={line}
+          usualDiscount={usualDiscount}
+          product={line ?? { ...product, productId: product.id, catalogPriceCents: product.unitPriceCents }}
           onDismiss={() => setSheetProductId(null)}
         />
       )}

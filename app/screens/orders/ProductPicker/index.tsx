@@ -4,11 +4,15 @@ import { EmptyListView } from '@/components/EmptyListView';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { TitleBar } from '@/components/TitleBar';
+import { useFeedback } from '@/context/FeedbackContext';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 import { useGetCustomerQuery } from '@/store/customerApi';
-import { useGetOrderQuery } from '@/store/orderApi';
+import { useAddProductByCodeMutation } from '@/store/draftApi';
+import { useGetLastPurchasesQuery, useGetOrderQuery } from '@/store/orderApi';
 import { useSettings } from '@/store/settingsApi';
 import { useSupplier } from '@/store/supplierApi';
+import { useGetTradeTermsQuery } from '@/store/tradeTermsApi';
 import { joinDefined } from '@/utils/joinDefined';
 import { PickerProductCard } from './PickerProductCard';
 import { TotalFooter } from './TotalFooter';
@@ -16,13 +20,31 @@ import { TotalFooter } from './TotalFooter';
 export function ProductPickerScreen({ navigation, route }: ScreenProps<'ProductPicker'>) {
   const { t } = useTranslation();
   const { header } = route.params;
+  const parties = { customerId: header.customerId, supplierId: header.supplierId };
+  const { formatNumber } = useFormatter();
+  const { showError, showMessage } = useFeedback();
   const settings = useSettings();
   const supplierQuery = useSupplier(header.supplierId);
   const { data: customer } = useGetCustomerQuery(header.customerId);
-  // This screen selects only the currency, so that a changed line re-renders just its card and the footer.
-  const { currency } = useGetOrderQuery(header.id, {
-    selectFromResult: ({ data }) => ({ currency: data?.currency ?? settings.currency }),
+  const { data: lastPurchases } = useGetLastPurchasesQuery(parties);
+  const { data: usualTerms } = useGetTradeTermsQuery(parties);
+  const [addProductByCode] = useAddProductByCodeMutation({ selectFromResult: () => ({}) });
+  // This screen selects no line or total, so that a changed line re-renders just its card and the footer.
+  const { currency, usualDiscount } = useGetOrderQuery(header.id, {
+    selectFromResult: ({ data }) => ({
+      currency: data?.currency ?? settings.currency,
+      usualDiscount: (data ?? usualTerms)?.usualDiscount ?? null,
+    }),
   });
+
+  async function addByCode(code: string): Promise<boolean> {
+    const { data: result, error } = await addProductByCode({ header, code });
+    if (error) showError(error);
+    if (!result?.line) return false;
+    const { name, quantity } = result.line;
+    showMessage(t('orders.addedByCode', { productName: name, quantity: formatNumber(quantity) }));
+    return true;
+  }
 
   return (
     <Screen isWide>
@@ -34,8 +56,10 @@ export function ProductPickerScreen({ navigation, route }: ScreenProps<'ProductP
         {(supplier) => (
           <CatalogBrowser
             supplier={supplier}
-            renderProduct={(product, viewMode) => (
-              <PickerProductCard header={header} currency={currency} product={product} viewMode={viewMode} />
+            customerId={header.customerId}
+            onSubmitCode={addByCode}
+            renderProduct={(product, viewMode, isBoughtBeforeFilter) => (
+              <PickerProductCard header={header} currency={currency} usualDiscount={usualDiscount} product={product} viewMode={viewMode} lastPurchase={lastPurchases?.[product.id]} repeatsPurchase={isBoughtBeforeFilter} />
             )}
             emptyView={
               <EmptyListView
