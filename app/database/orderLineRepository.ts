@@ -30,11 +30,19 @@ function convertLineRow({ additionalDiscountsJson, isPriceOverridden, isFreeGood
 }
 
 export async function selectOrderLines(executor: SqlExecutor, orderId: string): Promise<OrderLine[]> {
-  const rows = await executor.execute<LineRow>(`${SELECT_LINES} WHERE order_id = ? ORDER BY sort_index, is_free_goods`, [orderId]);
+  const rows = await executor.execute<LineRow>(
+    `${SELECT_LINES} WHERE order_id = ? ORDER BY sort_index, is_free_goods`,
+    [orderId]
+  );
   return rows.map(convertLineRow);
 }
 
-export async function selectProductLine(executor: SqlExecutor, orderId: string, productId: string, isFreeGoods = false) {
+export async function selectProductLine(
+  executor: SqlExecutor,
+  orderId: string,
+  productId: string,
+  isFreeGoods = false
+) {
   const row = await selectFirst<LineRow>(
     executor,
     `${SELECT_LINES} WHERE order_id = ? AND product_id = ? AND is_free_goods = ?`,
@@ -49,9 +57,14 @@ export const PURCHASED_LINES_SOURCE = `
   WHERE customer_id = ? AND orders.supplier_id = ? AND status IN ('signed', 'sent') AND NOT is_free_goods`;
 
 /** Returns the customer's latest purchase of each of the supplier's products, by product id. */
-export async function selectLastPurchases(executor: SqlExecutor, { customerId, supplierId }: TradingParties): Promise<Partial<Record<string, Purchase>>> {
+export async function selectLastPurchases(
+  executor: SqlExecutor,
+  { customerId, supplierId }: TradingParties
+): Promise<Partial<Record<string, Purchase>>> {
   // With max(), SQLite takes the bare columns from the row that has the maximum.
-  const rows = await executor.execute<Pick<LineRow, 'productId' | 'quantity' | 'discountPercent' | 'additionalDiscountsJson'>>(
+  const rows = await executor.execute<
+    Pick<LineRow, 'productId' | 'quantity' | 'discountPercent' | 'additionalDiscountsJson'>
+  >(
     `SELECT product_id AS productId, quantity, discount_percent AS discountPercent,
        additional_discounts_json AS additionalDiscountsJson, max(order_date || signed_at)
      ${PURCHASED_LINES_SOURCE} GROUP BY product_id`,

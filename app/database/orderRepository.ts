@@ -39,7 +39,11 @@ export function selectOrderPage(executor: SqlExecutor, filter: OrderFilter, page
 }
 
 /** Counts only the days that the page spans, so the cost does not depend on the number of older orders. */
-export async function selectOrderPageWithDayCounts(executor: SqlExecutor, filter: OrderFilter, page: Page): Promise<OrderListItem[]> {
+export async function selectOrderPageWithDayCounts(
+  executor: SqlExecutor,
+  filter: OrderFilter,
+  page: Page
+): Promise<OrderListItem[]> {
   const orders = await selectOrderPage(executor, filter, page);
   if (orders.length === 0) return [];
   const dateRange = { startDate: orders[orders.length - 1].orderDate, endDate: orders[0].orderDate };
@@ -52,7 +56,10 @@ export async function selectOrderPageWithDayCounts(executor: SqlExecutor, filter
   return orders.map((order) => ({ ...order, dayOrderCount: orderCounts.get(order.orderDate) ?? 0 }));
 }
 
-export async function selectOrderMetrics(executor: SqlExecutor, { supplierId, dateRange }: OrderFilter): Promise<OrderMetrics> {
+export async function selectOrderMetrics(
+  executor: SqlExecutor,
+  { supplierId, dateRange }: OrderFilter
+): Promise<OrderMetrics> {
   const signed = buildFilterCondition({ supplierId, dateRange });
   const unsent = buildFilterCondition({ supplierId, status: 'signed' });
   const signedSubtotals = await executor.execute<OrderMetrics['signedSubtotals'][number]>(

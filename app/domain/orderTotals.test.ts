@@ -18,6 +18,19 @@ test.each([
   expect(calculateLineTotalCents(buildLine({ unitPriceCents, quantity, discountPercent }))).toBe(expectedCents);
 });
 
+test.each([
+  [42_000, 1, [45, 10, 5], 19_751],
+  [2500, 65, [50, 13], 70_688],
+])(
+  '%d cents × %d at the compound discount %j is rounded once, to %d cents',
+  (unitPriceCents, quantity, percents, expectedCents) => {
+    const [discountPercent, ...additionalDiscountPercents] = percents;
+    const line = buildLine({ unitPriceCents, quantity, discountPercent, additionalDiscountPercents });
+
+    expect(calculateLineTotalCents(line)).toBe(expectedCents);
+  }
+);
+
 test('rounds VAT on each line', () => {
   const lines = [29933, 17933, 9934].map((unitPriceCents) => buildLine({ unitPriceCents, vatPercent: 20 }));
 

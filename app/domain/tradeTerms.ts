@@ -43,6 +43,11 @@ export function describeTradeTerms(terms: TradeTerms, t: TFunction, formatter: F
   };
 }
 
-export function extractTradeTerms({ customerCode, paymentTerms, usualDiscount, deliveryAddress }: TradeTerms): TradeTerms {
+export function extractTradeTerms({
+  customerCode,
+  paymentTerms,
+  usualDiscount,
+  deliveryAddress,
+}: TradeTerms): TradeTerms {
   return { customerCode, paymentTerms, usualDiscount, deliveryAddress };
 }

@@ -40,9 +40,15 @@ function patchSteppedLine({ order, productId, line }: StepResult): PatchAction {
 function patchOnSuccess<Result>(createPatch: (result: Result) => PatchAction) {
   return async (
     _request: unknown,
-    { dispatch, queryFulfilled }: { dispatch(action: PatchAction): unknown; queryFulfilled: Promise<{ data: Result | null }> }
+    {
+      dispatch,
+      queryFulfilled,
+    }: { dispatch(action: PatchAction): unknown; queryFulfilled: Promise<{ data: Result | null }> }
   ) => {
-    const result = await queryFulfilled.then(({ data }) => data, () => null);
+    const result = await queryFulfilled.then(
+      ({ data }) => data,
+      () => null
+    );
     if (result) dispatch(createPatch(result));
   };
 }

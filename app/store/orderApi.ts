@@ -1,5 +1,10 @@
 import { selectLastPurchases } from '@/database/orderLineRepository';
-import { selectLastOrders, selectOrderMetrics, selectOrderPage, selectOrderPageWithDayCounts } from '@/database/orderRepository';
+import {
+  selectLastOrders,
+  selectOrderMetrics,
+  selectOrderPage,
+  selectOrderPageWithDayCounts,
+} from '@/database/orderRepository';
 import type { Page } from '@/database/sql';
 import type { Order, OrderFilter, OrderListItem, OrderMetrics, OrderWithLines, Purchase } from '@/domain/order';
 import type { TradingParties } from '@/domain/tradeTerms';
@@ -23,15 +28,24 @@ export const orderApi = api.injectEndpoints({
     }),
     listOrdersByDay: build.infiniteQuery<OrderListItem[], OrderFilter, Page>({
       infiniteQueryOptions: PAGING_OPTIONS,
-      query: ({ queryArg, pageParam }) => ({ database }) => selectOrderPageWithDayCounts(database, queryArg, pageParam),
+      query:
+        ({ queryArg, pageParam }) =>
+        ({ database }) =>
+          selectOrderPageWithDayCounts(database, queryArg, pageParam),
       providesTags: ['Order', 'Customer', 'Supplier'],
     }),
     getOrderMetrics: build.query<OrderMetrics, OrderFilter>({
-      query: (filter) => ({ database }) => selectOrderMetrics(database, filter),
+      query:
+        (filter) =>
+        ({ database }) =>
+          selectOrderMetrics(database, filter),
       providesTags: ['Order'],
     }),
     getLastPurchases: build.query<Partial<Record<string, Purchase>>, TradingParties>({
-      query: (parties) => ({ database }) => selectLastPurchases(database, parties),
+      query:
+        (parties) =>
+        ({ database }) =>
+          selectLastPurchases(database, parties),
       providesTags: ['Order'],
     }),
     listLastOrders: build.query<Order[], string>({
@@ -49,7 +63,10 @@ export const orderApi = api.injectEndpoints({
     deleteDraft: build.mutation<null, string>({ query: bindService(deleteDraft), invalidatesTags: ['Order'] }),
     duplicateOrder: build.mutation<string, string>({ query: bindService(duplicateOrder), invalidatesTags: ['Order'] }),
     signOrder: build.mutation<null, SignOrderRequest>({ query: bindService(signOrder), invalidatesTags: ['Order'] }),
-    shareOrder: build.mutation<ShareOutcome, ShareOrderRequest>({ query: bindService(shareOrder), invalidatesTags: ['Order'] }),
+    shareOrder: build.mutation<ShareOutcome, ShareOrderRequest>({
+      query: bindService(shareOrder),
+      invalidatesTags: ['Order'],
+    }),
     printOrder: build.mutation<null, string>({ query: bindService(printOrder) }),
     markOrderSent: build.mutation<null, string>({ query: bindService(markOrderSent), invalidatesTags: ['Order'] }),
     cancelOrder: build.mutation<null, string>({ query: bindService(cancelOrder), invalidatesTags: ['Order'] }),

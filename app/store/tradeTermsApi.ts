@@ -6,11 +6,17 @@ import { api, bindService } from './api';
 export const { useListTradeTermsQuery, useGetTradeTermsQuery, useSaveTradeTermsMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     listTradeTerms: build.query<SupplierTradeTerms[], string>({
-      query: (customerId) => ({ database }) => selectCustomerTradeTerms(database, customerId),
+      query:
+        (customerId) =>
+        ({ database }) =>
+          selectCustomerTradeTerms(database, customerId),
       providesTags: ['Customer', 'Supplier'],
     }),
     getTradeTerms: build.query<TradeTerms, TradingParties>({
-      query: (parties) => ({ database }) => selectTradeTerms(database, parties),
+      query:
+        (parties) =>
+        ({ database }) =>
+          selectTradeTerms(database, parties),
       providesTags: ['Customer'],
     }),
     saveTradeTerms: build.mutation<null, TradingParties & TradeTerms>({

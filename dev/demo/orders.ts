@@ -1,7 +1,13 @@
 import { addHours } from 'date-fns/addHours';
 import { v4 as createUuid } from 'uuid';
 import { insertOrderLines, refreshOrderTotals } from '@/database/orderLineRepository';
-import { allocateOrderNumber, insertDraft, updateOrderSignature, updateOrderStatus, updateOrderTerms } from '@/database/orderRepository';
+import {
+  allocateOrderNumber,
+  insertDraft,
+  updateOrderSignature,
+  updateOrderStatus,
+  updateOrderTerms,
+} from '@/database/orderRepository';
 import { selectTradeTerms, upsertTradeTerms } from '@/database/tradeTermsRepository';
 import { addCalendarDays, convertToCalendarDate, parseCalendarDate } from '@/domain/calendarDate';
 import type { Customer } from '@/domain/customer';
@@ -24,7 +30,9 @@ const PAST_CUSTOMER_COUNT = 12;
 function buildDemoTerms(customerIndex: number, supplierIndex: number): TradeTerms {
   return {
     customerCode: `C-${1040 + 17 * customerIndex + 300 * supplierIndex}`,
-    paymentTerms: ['30 days, bank transfer', '60 days, end of month', 'On delivery'][(customerIndex + supplierIndex) % 3],
+    paymentTerms: ['30 days, bank transfer', '60 days, end of month', 'On delivery'][
+      (customerIndex + supplierIndex) % 3
+    ],
     usualDiscount: [null, '10+5', '5'][(customerIndex + supplierIndex) % 3],
     deliveryAddress: customerIndex === 0 ? 'Warehouse, Via dei Fornaciai 8, Bologna' : null,
   };

@@ -7,17 +7,61 @@ test.beforeEach(async ({ app }) => {
 
 test('order list', async ({ app, capture }) => {
   await capture('orders-list');
+  await app.pressButton(/Not sent yet/);
+  await capture('orders-unsent');
   await app.pressButton('Date');
   await capture('orders-periods');
   await app.pressButton('Choose dates…');
   await capture('orders-calendar');
+  await app.pressButton('Close');
+  await app.pressButton('Date');
+  await app.pressButton('Last year');
+  await capture('orders-no-match');
+  await app.setSimulator({ failingSql: 'FROM orders' });
+  await app.pressButton('Last year');
+  await app.pressButton('Last month');
+  await capture('orders-error');
 });
 
 test('draft', async ({ app, capture }) => {
   await app.pressButton(/Draft$/);
   await capture('orders-draft');
+  await app.pressButton(/Terms and delivery address/);
+  await capture('orders-terms');
+  await app.pressButton('Close');
   await app.pressButton('Add products');
   await capture('orders-picker');
   await app.pressButton('Show as an image grid');
   await capture('orders-picker-grid');
+});
+
+test('order with every optional field', async ({ app, capture, page }) => {
+  await app.pressButton('New order');
+  await app.pressButton(/Alimentari Centrale/);
+  await app.pressButton(/Frantoio Valverde/);
+  await capture('orders-picker-new');
+  await app.pressButton(/Bought before/, 'radio');
+  await app.pressButton(/^Add \d+ ×/);
+  await capture('orders-bought-before');
+  await app.pressButton('All', 'radio');
+  await app.fillFields({ 'Name or code': 'oil' });
+  await capture('orders-picker-search');
+  await app.pressButton(/OL-750/);
+  await capture('orders-line');
+  await app.pressButton('Price and note');
+  await app.fillFields({ Quantity: '14', Discount: '45+10+5', 'Unit price': '12.50', Note: 'New harvest' });
+  await capture('orders-line-expanded');
+  await app.pressButton('Add free goods');
+  await app.getText('Free goods').waitFor();
+  await capture('orders-free-goods');
+  await app.pressButton('Add to order');
+  await app.pressButton('Review order');
+  await app.fillFields({ Notes: 'Mornings only' });
+  await capture('orders-draft-full');
+  await app.pressButton('Sign');
+  await app.drawSignature();
+  await capture('orders-signature');
+  await app.pressButton('Confirm');
+  await page.getByRole('img', { name: 'PDF page 1' }).waitFor();
+  await capture('orders-pdf');
 });

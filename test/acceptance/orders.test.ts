@@ -6,13 +6,8 @@ import { insertProduct } from '../builders/products';
 import { insertSupplier } from '../builders/suppliers';
 import { SIGNATURE_BASE64 } from '../constants';
 import { createTestDependencies } from '../createTestDependencies';
+import { openFirstOrder } from '../openOrder';
 import { openTab, pressButton, renderApp } from '../renderApp';
-
-async function openFirstOrder(dependencies) {
-  await renderApp(dependencies);
-  await openTab('Orders');
-  await pressButton(/No\. 1/);
-}
 
 async function signFirstOrder(dependencies, orderId) {
   await openFirstOrder(dependencies);

@@ -34,16 +34,33 @@ export function CatalogChips({ supplierId, customerId, filter: { category, buyer
       <FilterChipRow>
         <FilterChip label={t('common.all')} isSelected={!category && !buyerId} onPress={() => onChange({})} />
         {customerId ? (
-          <FilterChip icon="history" label={t('orders.boughtBefore')} isSelected={Boolean(buyerId)} onPress={() => onChange({ buyerId: customerId })} />
+          <FilterChip
+            icon="history"
+            label={t('orders.boughtBefore')}
+            isSelected={Boolean(buyerId)}
+            onPress={() => onChange({ buyerId: customerId })}
+          />
         ) : null}
         {categories.length > MAX_CATEGORY_CHIP_COUNT ? (
-          <FilterChip hasMenu label={category ?? t('orders.categories')} isSelected={Boolean(category)} onPress={() => setIsSheetOpen(true)} />
+          <FilterChip
+            hasMenu
+            label={category ?? t('orders.categories')}
+            isSelected={Boolean(category)}
+            onPress={() => setIsSheetOpen(true)}
+          />
         ) : (
-          categories.map((name) => <FilterChip key={name} label={name} isSelected={name === category} onPress={() => selectCategory(name)} />)
+          categories.map((name) => (
+            <FilterChip key={name} label={name} isSelected={name === category} onPress={() => selectCategory(name)} />
+          ))
         )}
       </FilterChipRow>
       {isSheetOpen && (
-        <CategorySheet categories={categories} selectedCategory={category} onSelect={selectCategory} onDismiss={() => setIsSheetOpen(false)} />
+        <CategorySheet
+          categories={categories}
+          selectedCategory={category}
+          onSelect={selectCategory}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

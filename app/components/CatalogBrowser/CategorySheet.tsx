@@ -33,7 +33,11 @@ function CategoryList({ categories, selectedCategory, onSelect }: CategoryListPr
           items={items}
           resetKey={query}
           renderItem={({ id: name }) => (
-            <CardRow title={name} trailing={name === selectedCategory && <Icon name="check" color="primary" />} onPress={() => onSelect(name)} />
+            <CardRow
+              title={name}
+              trailing={name === selectedCategory && <Icon name="check" color="primary" />}
+              onPress={() => onSelect(name)}
+            />
           )}
         />
       )}

@@ -26,13 +26,24 @@ interface CatalogBrowserProps {
   customerId?: string;
   /** Receives the search text on Enter. Resolving with true clears the search. */
   onSubmitCode?(code: string): Promise<boolean>;
-  renderProduct(product: ProductListItem, viewMode: Settings['catalogViewMode'], isBoughtBeforeFilter: boolean): ReactNode;
+  renderProduct(
+    product: ProductListItem,
+    viewMode: Settings['catalogViewMode'],
+    isBoughtBeforeFilter: boolean
+  ): ReactNode;
   /** Shown when the supplier has no products. */
   emptyView: ReactNode;
 }
 
 /** One supplier's products with search, category filter and view toggle. Give it `key={supplier.id}`. */
-export function CatalogBrowser({ supplier, onSelectSupplier, customerId, onSubmitCode, renderProduct, emptyView }: CatalogBrowserProps) {
+export function CatalogBrowser({
+  supplier,
+  onSelectSupplier,
+  customerId,
+  onSubmitCode,
+  renderProduct,
+  emptyView,
+}: CatalogBrowserProps) {
   const { t } = useTranslation();
   const { catalogViewMode } = useSettings();
   const { width } = useWindowDimensions();
@@ -80,13 +91,20 @@ export function CatalogBrowser({ supplier, onSelectSupplier, customerId, onSubmi
           {hasProducts && (
             <View style={LAYOUT.row}>
               <View style={LAYOUT.fill}>
-                <SearchField value={searchText} placeholder={t('catalog.searchPlaceholder')} onChange={setSearchText} onSubmit={onSubmitCode && submitCode} />
+                <SearchField
+                  value={searchText}
+                  placeholder={t('catalog.searchPlaceholder')}
+                  onChange={setSearchText}
+                  onSubmit={onSubmitCode && submitCode}
+                />
               </View>
               <ViewModeButton />
             </View>
           )}
         </View>
-        {hasProducts && <CatalogChips supplierId={supplier.id} customerId={customerId} filter={chipFilter} onChange={setChipFilter} />}
+        {hasProducts && (
+          <CatalogChips supplierId={supplier.id} customerId={customerId} filter={chipFilter} onChange={setChipFilter} />
+        )}
         {query.trim() !== '' && loadedCount > 0 && (
           <AppText variant="caption" color="secondaryText" aria-live="polite">
             {productsQuery.hasNextPage

@@ -58,7 +58,10 @@ export function renderParties({ order, customer, agent, t, formatter }: OrderDoc
     {
       label: t('orderDocument.customer'),
       name: customer.businessName,
-      details: joinDefined([formatCustomerAddress(customer), vatNumber, terms.customerCode, customer.phone, customer.email], '\n'),
+      details: joinDefined(
+        [formatCustomerAddress(customer), vatNumber, terms.customerCode, customer.phone, customer.email],
+        '\n'
+      ),
     },
     { label: t('orderDocument.agent'), name: agent.agentName, details: agent.agentDetails },
     {

@@ -26,7 +26,12 @@ import { getSettings } from '../settings';
 import { requireOrder } from './orders';
 
 /** Stores `header` as a new draft, which takes the supplier's next number and its terms with the customer. */
-async function createDraft(dependencies: Dependencies, transaction: SqlExecutor, header: OrderHeader, currency?: string): Promise<Order> {
+async function createDraft(
+  dependencies: Dependencies,
+  transaction: SqlExecutor,
+  header: OrderHeader,
+  currency?: string
+): Promise<Order> {
   const number = await allocateOrderNumber(transaction, header.supplierId);
   const orderCurrency = currency ?? (await getSettings(dependencies, transaction)).currency;
   await insertDraft(transaction, { ...header, number }, orderCurrency, getCurrentInstant(dependencies));
@@ -74,7 +79,9 @@ async function allocateNumberOfNewSupplier(transaction: SqlExecutor, draft: Orde
 export async function saveDraftHeader(dependencies: Dependencies, header: OrderHeader) {
   const { order, result } = await changeDraft(dependencies, header, async (transaction, draft) => {
     const isSameSupplier = header.supplierId === draft.supplierId;
-    const number = isSameSupplier ? draft.number : await allocateNumberOfNewSupplier(transaction, draft, header.supplierId);
+    const number = isSameSupplier
+      ? draft.number
+      : await allocateNumberOfNewSupplier(transaction, draft, header.supplierId);
     await updateOrderHeader(transaction, { ...header, number });
     const hasNewParties = !isSameSupplier || header.customerId !== draft.customerId;
     if (hasNewParties) await replaceTerms(transaction, draft, await selectTradeTerms(transaction, header));
@@ -120,7 +127,11 @@ export function duplicateOrder(dependencies: Dependencies, orderId: string): Pro
       deliveryAddress: draft.deliveryAddress ?? order.deliveryAddress,
       usualDiscount: order.usualDiscount,
     });
-    await insertOrderLines(transaction, draft.id, lines.map((line) => ({ ...line, id: createUuid() })));
+    await insertOrderLines(
+      transaction,
+      draft.id,
+      lines.map((line) => ({ ...line, id: createUuid() }))
+    );
     await refreshOrderTotals(transaction, draft.id);
     return draft.id;
   });

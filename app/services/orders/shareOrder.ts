@@ -15,7 +15,10 @@ export interface ShareOrderRequest {
 }
 
 /** A completed share sets a signed order to sent. After an `unknown` outcome the caller asks the agent. */
-export async function shareOrder(dependencies: Dependencies, { orderId, includesCsv }: ShareOrderRequest): Promise<ShareOutcome> {
+export async function shareOrder(
+  dependencies: Dependencies,
+  { orderId, includesCsv }: ShareOrderRequest
+): Promise<ShareOutcome> {
   const { database, documentSharer, fileStorage } = dependencies;
   const pdfPath = await ensureOrderPdf(dependencies, orderId);
   const order = requireRecord(await getOrderWithLines(dependencies, orderId), `orderId=${orderId}`);

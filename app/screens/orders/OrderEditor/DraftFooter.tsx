@@ -28,7 +28,9 @@ export function DraftFooter({ header, order, onChange }: DraftFooterProps) {
   const navigation = useNavigation();
   const summarizeTerms = useTermsSummary();
   const { customerId, supplierId } = header;
-  const { currentData: usualTerms } = useGetTradeTermsQuery(!order && customerId && supplierId ? { customerId, supplierId } : skipToken);
+  const { currentData: usualTerms } = useGetTradeTermsQuery(
+    !order && customerId && supplierId ? { customerId, supplierId } : skipToken
+  );
   const terms = order ?? usualTerms;
   return (
     <View style={styles.footer}>
@@ -52,7 +54,11 @@ export function DraftFooter({ header, order, onChange }: DraftFooterProps) {
           onPress={() => navigation.navigate('OrderTerms', { header, terms: extractTradeTerms(terms) })}
         />
       )}
-      <DateField label={t('orders.orderDate')} value={header.orderDate} onChange={(orderDate) => onChange({ orderDate })} />
+      <DateField
+        label={t('orders.orderDate')}
+        value={header.orderDate}
+        onChange={(orderDate) => onChange({ orderDate })}
+      />
     </View>
   );
 }

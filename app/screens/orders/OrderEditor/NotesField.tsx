@@ -29,5 +29,14 @@ export function NotesField({ value, onChange }: { value: string; onChange(value:
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, maxHeight: 160, paddingHorizontal: 10, paddingTop: 11, paddingBottom: 11, fontFamily: FONTS.regular, fontSize: 15 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    maxHeight: 160,
+    paddingHorizontal: 10,
+    paddingTop: 11,
+    paddingBottom: 11,
+    fontFamily: FONTS.regular,
+    fontSize: 15,
+  },
 });

@@ -22,7 +22,10 @@ export function OrderMetricTiles({ filter, onChange }: OrderMetricTilesProps) {
   const { formatMoney } = useFormatter();
   const { currency: defaultCurrency } = useSettings();
   const { period, status, supplierId } = filter;
-  const { data, isError } = useGetOrderMetricsQuery({ supplierId, dateRange: resolvePeriod(period ?? 'thisMonth', useToday()) });
+  const { data, isError } = useGetOrderMetricsQuery({
+    supplierId,
+    dateRange: resolvePeriod(period ?? 'thisMonth', useToday()),
+  });
   const metrics = isError ? undefined : data;
   const amounts = metrics?.signedSubtotals.map(({ subtotalCents, currency }) => formatMoney(subtotalCents, currency));
   const isShowingUnsent = status === 'signed' && !period;

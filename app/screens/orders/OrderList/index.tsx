@@ -44,10 +44,24 @@ export function OrderListScreen() {
     <Screen>
       <TitleBar variant="tab" title={t('tabs.Orders')}>
         {!isFirstUse && (
-<>
-<MenuButton title={t('tabs.Orders')} options={[{ icon: 'chart-line', label: t('orders.salesSummary'), onPress: () => navigation.navigate('SalesSummary') }]} />
-          <PillButton icon="plus" label={t('common.new')} accessibilityLabel={t('orders.new')} onPress={createOrder} />
-</>
+          <>
+            <MenuButton
+              title={t('tabs.Orders')}
+              options={[
+                {
+                  icon: 'chart-line',
+                  label: t('orders.salesSummary'),
+                  onPress: () => navigation.navigate('SalesSummary'),
+                },
+              ]}
+            />
+            <PillButton
+              icon="plus"
+              label={t('common.new')}
+              accessibilityLabel={t('orders.new')}
+              onPress={createOrder}
+            />
+          </>
         )}
       </TitleBar>
       {!isFirstUse && (
@@ -61,12 +75,14 @@ export function OrderListScreen() {
         renderItem={(order, previousOrder) => (
           <>
             {order.orderDate !== previousOrder?.orderDate && (
-<View style={[LAYOUT.spreadRow, styles.day]}>
-              <AppText role="heading" variant="label" weight="bold" style={LAYOUT.shrink}>
-                {formatDay(order.orderDate)}
-              </AppText>
-<AppText variant="caption" color="secondaryText">{t('orders.orderCount', { count: order.dayOrderCount })}</AppText>
-</View>
+              <View style={[LAYOUT.spreadRow, styles.day]}>
+                <AppText role="heading" variant="label" weight="bold" style={LAYOUT.shrink}>
+                  {formatDay(order.orderDate)}
+                </AppText>
+                <AppText variant="caption" color="secondaryText">
+                  {t('orders.orderCount', { count: order.dayOrderCount })}
+                </AppText>
+              </View>
             )}
             <OrderRow order={order} />
           </>

@@ -25,7 +25,13 @@ export function OrderSummary({ order }: { order: OrderWithLines }) {
       <FlatList
         data={order.lines}
         windowSize={5}
-        ListFooterComponent={terms ? <AppText variant="caption" color="secondaryText">{terms}</AppText> : null}
+        ListFooterComponent={
+          terms ? (
+            <AppText variant="caption" color="secondaryText">
+              {terms}
+            </AppText>
+          ) : null
+        }
         contentContainerStyle={LAYOUT.stack}
         renderItem={({ item: line }) => (
           <View style={LAYOUT.spreadRow}>

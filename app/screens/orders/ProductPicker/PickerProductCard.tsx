@@ -25,7 +25,15 @@ interface PickerProductCardProps {
   repeatsPurchase: boolean;
 }
 
-export function PickerProductCard({ header, currency, usualDiscount, product, viewMode, lastPurchase, repeatsPurchase }: PickerProductCardProps) {
+export function PickerProductCard({
+  header,
+  currency,
+  usualDiscount,
+  product,
+  viewMode,
+  lastPurchase,
+  repeatsPurchase,
+}: PickerProductCardProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { showError } = useFeedback();

@@ -59,7 +59,15 @@ export function ProductPickerScreen({ navigation, route }: ScreenProps<'ProductP
             customerId={header.customerId}
             onSubmitCode={addByCode}
             renderProduct={(product, viewMode, isBoughtBeforeFilter) => (
-              <PickerProductCard header={header} currency={currency} usualDiscount={usualDiscount} product={product} viewMode={viewMode} lastPurchase={lastPurchases?.[product.id]} repeatsPurchase={isBoughtBeforeFilter} />
+              <PickerProductCard
+                header={header}
+                currency={currency}
+                usualDiscount={usualDiscount}
+                product={product}
+                viewMode={viewMode}
+                lastPurchase={lastPurchases?.[product.id]}
+                repeatsPurchase={isBoughtBeforeFilter}
+              />
             )}
             emptyView={
               <EmptyListView

@@ -32,7 +32,11 @@ export function TradeTermsScreen({ navigation, route }: ScreenProps<'TradeTerms'
               icon="factory"
               title={t('suppliers.empty.title')}
               message={t('tradeTerms.intro')}
-              action={{ icon: 'plus', label: t('suppliers.empty.action'), onPress: () => navigation.navigate('SupplierForm', {}) }}
+              action={{
+                icon: 'plus',
+                label: t('suppliers.empty.action'),
+                onPress: () => navigation.navigate('SupplierForm', {}),
+              }}
             />
           ) : (
             <ScrollBody>
@@ -47,7 +51,9 @@ export function TradeTermsScreen({ navigation, route }: ScreenProps<'TradeTerms'
                     subtitle={summarizeTerms(terms) || t('tradeTerms.none')}
                     leading={<SupplierLogo name={name} logoPath={logoPath} />}
                     trailing={<Icon name="chevron-right" color="secondaryText" />}
-                    onPress={() => navigation.navigate('TradeTermsForm', { parties: { customerId, supplierId }, terms })}
+                    onPress={() =>
+                      navigation.navigate('TradeTermsForm', { parties: { customerId, supplierId }, terms })
+                    }
                   />
                 ))}
               </View>

@@ -12,7 +12,13 @@ export function CheckboxRow({ label, isChecked, onChange }: CheckboxRowProps) {
     <CardRow
       title={label}
       isChecked={isChecked}
-      leading={<Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={22} color={isChecked ? 'primary' : 'secondaryText'} />}
+      leading={
+        <Icon
+          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={22}
+          color={isChecked ? 'primary' : 'secondaryText'}
+        />
+      }
       onPress={() => onChange(!isChecked)}
     />
   );

@@ -12,7 +12,11 @@ interface DiscountFieldProps<Values extends FieldValues, Output> extends TextFie
 }
 
 /** A discount with its own `+` key, which the decimal keypad lacks. */
-export function DiscountField<Values extends FieldValues, Output>({ control, name, ...fieldProps }: DiscountFieldProps<Values, Output>) {
+export function DiscountField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: DiscountFieldProps<Values, Output>) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [isKeyUsed, setIsKeyUsed] = useState(false);

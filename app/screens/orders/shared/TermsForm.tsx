@@ -38,15 +38,39 @@ export function TermsForm({ title, parties, terms, canSaveAsDefault, onSubmit }:
     >
       {({ control }) => (
         <>
-          <FormTextField control={control} name="customerCode" kind="code" label={t('tradeTerms.customerCode')} hint={t('tradeTerms.customerCodeHint')} />
-          <FormTextField control={control} name="paymentTerms" label={t('tradeTerms.paymentTerms')} placeholder={t('tradeTerms.paymentTermsPlaceholder')} />
-          <DiscountField control={control} name="usualDiscount" label={t('tradeTerms.usualDiscount')} hint={t('tradeTerms.usualDiscountHint')} />
-          <FormTextField control={control} name="deliveryAddress" kind="name" label={t('tradeTerms.deliveryAddress')} hint={t('tradeTerms.deliveryAddressHint')} />
+          <FormTextField
+            control={control}
+            name="customerCode"
+            kind="code"
+            label={t('tradeTerms.customerCode')}
+            hint={t('tradeTerms.customerCodeHint')}
+          />
+          <FormTextField
+            control={control}
+            name="paymentTerms"
+            label={t('tradeTerms.paymentTerms')}
+            placeholder={t('tradeTerms.paymentTermsPlaceholder')}
+          />
+          <DiscountField
+            control={control}
+            name="usualDiscount"
+            label={t('tradeTerms.usualDiscount')}
+            hint={t('tradeTerms.usualDiscountHint')}
+          />
+          <FormTextField
+            control={control}
+            name="deliveryAddress"
+            kind="name"
+            label={t('tradeTerms.deliveryAddress')}
+            hint={t('tradeTerms.deliveryAddressHint')}
+          />
           {canSaveAsDefault && (
             <Controller
               control={control}
               name="isDefault"
-              render={({ field }) => <CheckboxRow label={t('tradeTerms.saveAsDefault')} isChecked={field.value} onChange={field.onChange} />}
+              render={({ field }) => (
+                <CheckboxRow label={t('tradeTerms.saveAsDefault')} isChecked={field.value} onChange={field.onChange} />
+              )}
             />
           )}
         </>

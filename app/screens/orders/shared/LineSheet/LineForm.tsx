@@ -36,7 +36,16 @@ export interface LineFormProps {
   onDismiss(): void;
 }
 
-export function LineForm({ header, currency, usualDiscount, product, line, isFreeGoods, onOpenFreeGoods, onDismiss }: LineFormProps) {
+export function LineForm({
+  header,
+  currency,
+  usualDiscount,
+  product,
+  line,
+  isFreeGoods,
+  onOpenFreeGoods,
+  onDismiss,
+}: LineFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -47,8 +56,9 @@ export function LineForm({ header, currency, usualDiscount, product, line, isFre
   const { productId, unitPriceCents, catalogPriceCents } = product;
   // Free goods are usually single pieces, so they do not move by packs.
   const packSize = isFreeGoods ? null : product.packSize;
-  const lineForm = useLineForm(line ?? { quantity: packSize ?? 1, unitPriceCents, ...parseDiscount(usualDiscount) }, (input) =>
-    saveProductLine({ header, productId, isFreeGoods, ...input }).unwrap()
+  const lineForm = useLineForm(
+    line ?? { quantity: packSize ?? 1, unitPriceCents, ...parseDiscount(usualDiscount) },
+    (input) => saveProductLine({ header, productId, isFreeGoods, ...input }).unwrap()
   );
   const { control, values, input, submitLine } = lineForm;
 
@@ -115,7 +125,13 @@ export function LineForm({ header, currency, usualDiscount, product, line, isFre
         {isFreeGoods ? (
           noteField
         ) : (
-          <DiscountField control={control} name="discount" isLarge={values.discount.length <= 5} label={t('orders.discount')} style={LAYOUT.fill} />
+          <DiscountField
+            control={control}
+            name="discount"
+            isLarge={values.discount.length <= 5}
+            label={t('orders.discount')}
+            style={LAYOUT.fill}
+          />
         )}
       </View>
       {!isFreeGoods && (
@@ -138,7 +154,11 @@ export function LineForm({ header, currency, usualDiscount, product, line, isFre
                 kind="decimal"
                 label={t('orders.unitPrice')}
                 suffix={currency}
-                hint={catalogPriceCents === null ? undefined : t('orders.listPrice', { price: formatter.formatMoney(catalogPriceCents, currency) })}
+                hint={
+                  catalogPriceCents === null
+                    ? undefined
+                    : t('orders.listPrice', { price: formatter.formatMoney(catalogPriceCents, currency) })
+                }
                 style={LAYOUT.fill}
               />
               {noteField}

@@ -11,7 +11,15 @@ import { joinDefined } from '@/utils/joinDefined';
 
 export type LineProduct = Pick<
   OrderLine,
-  'productId' | 'code' | 'name' | 'unit' | 'unitPriceCents' | 'vatPercent' | 'thumbnailPath' | 'packSize' | 'catalogPriceCents'
+  | 'productId'
+  | 'code'
+  | 'name'
+  | 'unit'
+  | 'unitPriceCents'
+  | 'vatPercent'
+  | 'thumbnailPath'
+  | 'packSize'
+  | 'catalogPriceCents'
 >;
 
 interface LineSheetHeaderProps {

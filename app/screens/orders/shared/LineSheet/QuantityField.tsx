@@ -31,7 +31,9 @@ export function QuantityField({ lineForm, packSize }: { lineForm: LineFormState;
   const hint =
     packSize === null
       ? undefined
-      : t(isWholePacks(quantity, packSize) ? 'orders.packOf' : 'orders.partialPack', { packSize: formatNumber(packSize) });
+      : t(isWholePacks(quantity, packSize) ? 'orders.packOf' : 'orders.partialPack', {
+          packSize: formatNumber(packSize),
+        });
   return (
     <FormTextField
       control={lineForm.control}

@@ -12,7 +12,11 @@ export type LineFormState = ReturnType<typeof useLineForm>;
 type LineFormOutput = InferType<typeof orderLineFormSchema>;
 
 // yup types a schema's input as its output, but every field holds text until it is parsed.
-const resolver = yupResolver(orderLineFormSchema as AnyObjectSchema) as Resolver<Record<keyof LineFormOutput, string>, unknown, LineFormOutput>;
+const resolver = yupResolver(orderLineFormSchema as AnyObjectSchema) as Resolver<
+  Record<keyof LineFormOutput, string>,
+  unknown,
+  LineFormOutput
+>;
 
 function convertToLineInput({ quantity, note, discount, unitPrice }: LineFormOutput) {
   return { quantity, note, unitPriceCents: convertToCents(unitPrice), ...parseDiscount(discount) };
@@ -43,7 +47,9 @@ export function useLineForm(
     control: form.control,
     values,
     /** Null while the input is incomplete or out of range. */
-    input: orderLineFormSchema.isValidSync(values) ? convertToLineInput(orderLineFormSchema.validateSync(values)) : null,
+    input: orderLineFormSchema.isValidSync(values)
+      ? convertToLineInput(orderLineFormSchema.validateSync(values))
+      : null,
     isDirty: form.formState.isDirty,
     isSubmitting,
     submitLine,
