@@ -2,8 +2,10 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { useTheme } from 'react-native-paper';
+import { AudioPlaybackProvider } from '@/components/AudioPlaybackProvider';
 import { FeedbackProvider } from '@/components/FeedbackProvider';
 import type { AppTheme } from '@/config/theme';
+import { EventLifecycle } from '@/screens/events/EventLifecycle';
 import { TabNavigator } from './TabNavigator';
 import { CATALOG_SCREENS } from './routes/catalog';
 import { CUSTOMER_SCREENS } from './routes/customers';
@@ -35,11 +37,14 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={theme.navigation} documentTitle={{ enabled: false }}>
       <FeedbackProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {SCREENS.map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
+        <AudioPlaybackProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {SCREENS.map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+        </AudioPlaybackProvider>
+        <EventLifecycle />
       </FeedbackProvider>
     </NavigationContainer>
   );

@@ -21,10 +21,10 @@ export const events = {
     },
   },
   attachments: {
-    takePhoto: 'Photo',
-    takeVideo: 'Video',
-    openLibrary: 'Library',
-    recordAudio: 'Audio',
+    photo: 'Photo',
+    video: 'Video',
+    library: 'Library',
+    audio: 'Audio',
     adding: 'Adding…',
     photoName: 'Photo {{number}}',
     videoName: 'Video {{number}}',
@@ -54,6 +54,7 @@ export const events = {
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'It will no longer be offered for new events.',
     builtIn: 'Built in',
+    loadFailed: 'The event kinds couldn’t be loaded.',
     hint: 'Add your own, such as a tasting or a complaint. Tap a kind to rename it.',
     builtInNames: {
       directVisit: 'Direct visit',

@@ -23,10 +23,10 @@ export const events: typeof english = {
     },
   },
   attachments: {
-    takePhoto: 'Foto',
-    takeVideo: 'Video',
-    openLibrary: 'Galleria',
-    recordAudio: 'Audio',
+    photo: 'Foto',
+    video: 'Video',
+    library: 'Galleria',
+    audio: 'Audio',
     adding: 'Aggiunta in corso…',
     photoName: 'Foto {{number}}',
     videoName: 'Video {{number}}',
@@ -56,6 +56,7 @@ export const events: typeof english = {
     deleteTitle: 'Eliminare «{{name}}»?',
     deleteMessage: 'Non verrà più proposto per i nuovi eventi.',
     builtIn: 'Predefinito',
+    loadFailed: 'Impossibile caricare i tipi di evento.',
     hint: 'Aggiungi i tuoi, come una degustazione o un reclamo. Tocca un tipo per rinominarlo.',
     builtInNames: {
       directVisit: 'Visita diretta',
