@@ -4,13 +4,15 @@ import { OptionSheet, type SheetOption } from '@/components/OptionSheet';
 
 interface MenuChipProps {
   title: string;
+  /** Defaults to `title`. */
+  sheetTitle?: string;
   /** Shown in place of `title` while the filter is active. */
   activeLabel?: string;
   options: (SheetOption | false)[];
 }
 
 /** A filter chip that opens its choices in a sheet. */
-export function MenuChip({ title, activeLabel, options }: MenuChipProps) {
+export function MenuChip({ title, sheetTitle = title, activeLabel, options }: MenuChipProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -20,7 +22,7 @@ export function MenuChip({ title, activeLabel, options }: MenuChipProps) {
         isSelected={activeLabel !== undefined}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <OptionSheet title={title} options={options} onDismiss={() => setIsOpen(false)} />}
+      {isOpen && <OptionSheet title={sheetTitle} options={options} onDismiss={() => setIsOpen(false)} />}
     </>
   );
 }

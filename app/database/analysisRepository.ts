@@ -1,0 +1,138 @@
+import { type Analysis, type AnalysisMatch, isInactivityAnalysis, type OrderCriteria } from '@/domain/analysis';
+import { addCalendarDays, type CalendarDate, type DateRange, parseCalendarDate } from '@/domain/calendarDate';
+import type { ProductListItem } from '@/domain/product';
+import type { SqlExecutor } from './database';
+import { PRODUCT_LIST_COLUMNS } from './productRepository';
+import { buildSearchConditions, combineConditions, type Condition, type Page } from './sql';
+
+type MatchTuple = [
+  id: string,
+  businessName: string,
+  lat: number | null,
+  lon: number | null,
+  isApproximate: number,
+  lastActivity: string | null,
+  isFromDraft: number | null,
+];
+
+function getDayStartInstant(date: CalendarDate): string {
+  return parseCalendarDate(date).toISOString();
+}
+
+/** Selects `customer_id`, `last_activity` and `is_from_draft` of each customer that has a matching order. */
+function buildOrderActivity({ supplierId, category, productId }: OrderCriteria, dateRange?: DateRange): Condition {
+  const where = combineConditions([
+    ["status <> 'cancelled'"],
+    // The unary plus leaves the planner the index that is already grouped by customer.
+    supplierId && ['+supplier_id = ?', supplierId],
+    dateRange && ['+order_date BETWEEN ? AND ?', dateRange.startDate, dateRange.endDate],
+    productId && ['id IN (SELECT order_id FROM order_lines WHERE product_id = ?)', productId],
+    category && [
+      'id IN (SELECT order_id FROM order_lines WHERE product_id IN (SELECT id FROM products WHERE category = ?))',
+      category,
+    ],
+  ]);
+  return [
+    `SELECT customer_id, max(order_date) AS last_activity,
+       max(order_date) IS NOT max(order_date) FILTER (WHERE status <> 'draft') AS is_from_draft
+     FROM orders WHERE ${where.sql} GROUP BY customer_id`,
+    ...where.params,
+  ];
+}
+
+/** Selects the same columns as `buildOrderActivity`, from events. */
+function buildEventActivity(kindId?: string, dateRange?: DateRange): Condition {
+  const where = combineConditions([
+    kindId && ['kind_id = ?', kindId],
+    dateRange && [
+      'occurred_at >= ? AND occurred_at < ?',
+      getDayStartInstant(dateRange.startDate),
+      getDayStartInstant(addCalendarDays(dateRange.endDate, 1)),
+    ],
+  ]);
+  return [
+    `SELECT customer_id, max(occurred_at) AS last_activity, 0 AS is_from_draft
+     FROM events WHERE ${where.sql} GROUP BY customer_id`,
+    ...where.params,
+  ];
+}
+
+/** Returns the activity subquery, and the condition that a customer's row of it must meet. */
+function buildAnalysisSql(analysis: Analysis): [activity: Condition, match: Condition] {
+  const hasActivity: Condition = ['last_activity IS NOT NULL'];
+  const isOlderThan = (cutoff: string): Condition => ['last_activity IS NULL OR last_activity < ?', cutoff];
+  switch (analysis.type) {
+    case 'noOrders':
+      return [buildOrderActivity(analysis), isOlderThan(addCalendarDays(analysis.today, -analysis.dayCount))];
+    case 'noEvents':
+      return [
+        buildEventActivity(),
+        isOlderThan(getDayStartInstant(addCalendarDays(analysis.today, -analysis.dayCount))),
+      ];
+    case 'ordered':
+      return [buildOrderActivity(analysis, analysis.dateRange), hasActivity];
+    case 'events':
+      return [buildEventActivity(analysis.kindId, analysis.dateRange), hasActivity];
+  }
+}
+
+/** Inactivity analyses list the oldest date first, and the others the newest. Customers with no date come last. */
+export async function selectAnalysisMatches(executor: SqlExecutor, analysis: Analysis): Promise<AnalysisMatch[]> {
+  const [[activitySql, ...activityParams], [matchSql, ...matchParams]] = buildAnalysisSql(analysis);
+  const direction = isInactivityAnalysis(analysis.type) ? 'ASC' : 'DESC';
+  // One JSON value crosses from the driver far faster than thousands of rows.
+  const [{ json }] = await executor.execute<{ json: string }>(
+    `SELECT json_group_array(
+       json_array(id, business_name, lat, lon, is_pin_approximate, last_activity, is_from_draft)
+       ORDER BY last_activity ${direction} NULLS LAST, search_text
+     ) AS json
+     FROM customers LEFT JOIN (${activitySql}) ON customer_id = id
+     WHERE ${matchSql}`,
+    [...activityParams, ...matchParams]
+  );
+  const tuples: MatchTuple[] = JSON.parse(json);
+  return tuples.map(([id, businessName, lat, lon, isApproximate, lastActivity, isFromDraft]) => ({
+    id,
+    businessName,
+    pin: lat === null || lon === null ? null : { lat, lon, isApproximate: isApproximate === 1 },
+    lastActivity,
+    isFromDraft: isFromDraft === 1,
+  }));
+}
+
+export async function hasCustomers(executor: SqlExecutor): Promise<boolean> {
+  return (await executor.execute('SELECT 1 FROM customers LIMIT 1')).length > 0;
+}
+
+/** Includes the categories of archived products, which past orders still refer to. */
+export function selectAnalysisCategories(executor: SqlExecutor, supplierId?: string): Promise<{ id: string }[]> {
+  const where = combineConditions([['category IS NOT NULL'], supplierId && ['+supplier_id = ?', supplierId]]);
+  return executor.execute(
+    `SELECT DISTINCT category AS id FROM products WHERE ${where.sql} ORDER BY category COLLATE NOCASE`,
+    where.params
+  );
+}
+
+export interface OrderedProductFilter {
+  supplierId?: string;
+  query: string;
+}
+
+/** Lists the products, archived or not, that at least one order refers to. */
+export function selectOrderedProductPage(
+  executor: SqlExecutor,
+  filter: OrderedProductFilter,
+  page: Page
+): Promise<ProductListItem[]> {
+  const where = combineConditions([
+    filter.supplierId && ['+supplier_id = ?', filter.supplierId],
+    ...buildSearchConditions('search_text', filter.query),
+    ['EXISTS (SELECT 1 FROM order_lines WHERE product_id = products.id)'],
+  ]);
+  return executor.execute(
+    `SELECT ${PRODUCT_LIST_COLUMNS} FROM products
+     WHERE rowid IN (SELECT rowid FROM products WHERE ${where.sql} ORDER BY search_text, rowid LIMIT ? OFFSET ?)
+     ORDER BY search_text, rowid`,
+    [...where.params, page.limit, page.offset]
+  );
+}
