@@ -1,15 +1,37 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '@/App';
+import { selectSuppliers } from '@/database/supplierRepository';
+import type { PlatformAdapters } from '@/platform';
+import { createDependencies, type Dependencies } from '@/services/dependencies';
 import { createPreviewAdapters } from './adapters';
 import { startFileWorker } from './adapters/storage/fileWorker';
-import { installDemoData } from './demo';
+import { insertDataSet } from './dataSets';
+import { insertDemoData } from './demo';
 import { simulator } from './simulator';
 
+type DataInserter = (dependencies: Dependencies) => Promise<void>;
+
+const searchParams = new URLSearchParams(location.search);
+const seed = Number(searchParams.get('seed') ?? 1);
+
+/** A query parameter with one of these names opens a separate install with that data. */
+const DATA_INSERTERS: Record<string, DataInserter> = {
+  demo: insertDemoData,
+  usual: (dependencies) => insertDataSet(dependencies, 'usual', seed),
+  large: (dependencies) => insertDataSet(dependencies, 'large', seed),
+};
+
+async function fillEmptyInstall(adapters: PlatformAdapters, insertData: DataInserter): Promise<void> {
+  const dependencies = await createDependencies(adapters);
+  if ((await selectSuppliers(dependencies.database)).length === 0) await insertData(dependencies);
+  await dependencies.database.close();
+}
+
 async function startPreview(rootElement: HTMLElement): Promise<void> {
-  const isDemo = new URLSearchParams(location.search).has('demo');
+  const installName = Object.keys(DATA_INSERTERS).find((name) => searchParams.has(name));
   await startFileWorker();
-  const adapters = createPreviewAdapters(isDemo ? 'demo' : 'default');
-  if (isDemo) await installDemoData(adapters);
+  const adapters = createPreviewAdapters(installName ?? 'default');
+  if (installName) await fillEmptyInstall(adapters, DATA_INSERTERS[installName]);
   window.simulator = simulator;
   createRoot(rootElement).render(<App adapters={adapters} />);
 }
