@@ -1,6 +1,8 @@
 import * as yup from 'yup';
 import { joinDefined } from '@/utils/joinDefined';
-import type { CalendarDate, Instant } from './calendarDate';
+import { addCalendarDays, type CalendarDate, type Instant } from './calendarDate';
+import type { Coordinates } from './distance';
+import { buildTownKey } from './towns';
 import { createEmailSchema, createOptionalTextSchema, createRequiredTextSchema } from './validation';
 
 export const customerSchema = yup.object({
@@ -17,10 +19,8 @@ export const customerSchema = yup.object({
 
 export type CustomerInput = yup.InferType<typeof customerSchema>;
 
-export interface CustomerPin {
-  lat: number;
-  lon: number;
-  /** True when the pin is the centre of the town and not the address. */
+export interface CustomerPin extends Coordinates {
+  /** True when the pin is the centre of the town, or a coarse position fix, and not the address. */
   isApproximate: boolean;
 }
 
@@ -34,6 +34,32 @@ export interface CustomerListItem extends Customer {
   lastEventAt: Instant | null;
 }
 
-export function formatCustomerAddress(customer: Pick<Customer, 'address' | 'postalCode' | 'city'>): string {
+export interface CustomerDetail extends CustomerListItem {
+  orderCount: number;
+  eventCount: number;
+  stopCount: number;
+}
+
+type CustomerAddress = Pick<Customer, 'address' | 'postalCode' | 'city'>;
+
+const RECENT_ORDER_DAY_COUNT = 60;
+
+export function hasRecentOrder({ lastOrderDate }: CustomerListItem, today: CalendarDate): boolean {
+  return lastOrderDate !== null && lastOrderDate >= addCalendarDays(today, -RECENT_ORDER_DAY_COUNT);
+}
+
+export function formatCustomerAddress(customer: CustomerAddress): string {
   return joinDefined([customer.address, joinDefined([customer.postalCode, customer.city], ' ')], ', ');
+}
+
+/** Ignores letter case, accents, punctuation and spacing. */
+export function isSamePlaceName(left: string | null, right: string | null): boolean {
+  return buildTownKey(left ?? '') === buildTownKey(right ?? '');
+}
+
+/** True when an edit changes the address and leaves the pin where it was. */
+export function isPinOutdated(previous: Customer, edited: Customer): boolean {
+  if (!previous.pin || !edited.pin) return false;
+  const isPinUnchanged = previous.pin.lat === edited.pin.lat && previous.pin.lon === edited.pin.lon;
+  return isPinUnchanged && !isSamePlaceName(formatCustomerAddress(previous), formatCustomerAddress(edited));
 }

@@ -16,3 +16,14 @@ export function calculateDistanceKm(from: Coordinates, to: Coordinates): number 
   const haversine = Math.min(1, latSine * latSine + cosineProduct * lonSine * lonSine);
   return EARTH_DIAMETER_KM * Math.asin(Math.sqrt(haversine));
 }
+
+/** Returns the point on the unit sphere. */
+export function convertToUnitVector({ lat, lon }: Coordinates): { x: number; y: number; z: number } {
+  const latRadians = lat * RADIANS_PER_DEGREE;
+  const lonRadians = lon * RADIANS_PER_DEGREE;
+  return {
+    x: Math.cos(latRadians) * Math.cos(lonRadians),
+    y: Math.cos(latRadians) * Math.sin(lonRadians),
+    z: Math.sin(latRadians),
+  };
+}

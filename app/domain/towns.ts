@@ -1,3 +1,4 @@
+import * as yup from 'yup';
 import type { Coordinates } from './distance';
 import { normalizeSearchText } from './search';
 
@@ -20,6 +21,15 @@ export type TownRow = [
 ];
 
 export type TownIndex = Map<string, TownRow[]>;
+
+export const countrySchema = yup.object({
+  countryCode: yup
+    .string()
+    .trim()
+    .uppercase()
+    .defined()
+    .matches(/^[A-Z]{2}$/, 'pinEditor.country.invalid'),
+});
 
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}]+/gu;
 

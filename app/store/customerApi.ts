@@ -1,12 +1,22 @@
-import { selectCustomer, selectCustomerPage, updateCustomerPin } from '@/database/customerRepository';
+import {
+  type NearestCustomerFilter,
+  selectCustomerDetail,
+  selectCustomerPage,
+  selectNearestCustomerPage,
+  updateCustomerPin,
+} from '@/database/customerRepository';
 import type { Page } from '@/database/sql';
-import type { Customer, CustomerListItem, CustomerPin } from '@/domain/customer';
-import { saveCustomer } from '@/services/customers';
+import type { Customer, CustomerDetail, CustomerListItem, CustomerPin } from '@/domain/customer';
+import type { GeocoderAddress, GeocoderMatch } from '@/platform/location';
+import { deleteCustomer, saveCustomer } from '@/services/customers';
 import { api, bindService, PAGING_OPTIONS } from './api';
 
 export const {
   useListCustomersInfiniteQuery,
+  useListNearestCustomersInfiniteQuery,
   useGetCustomerQuery,
+  useFindTownQuery,
+  useDeleteCustomerMutation,
   useSaveCustomerMutation,
   useSaveCustomerPinMutation,
 } = api.injectEndpoints({
@@ -19,12 +29,31 @@ export const {
           selectCustomerPage(database, queryArg, pageParam),
       providesTags: ['Customer', 'Order', 'Event'],
     }),
-    getCustomer: build.query<CustomerListItem | null, string>({
+    listNearestCustomers: build.infiniteQuery<CustomerListItem[], NearestCustomerFilter, Page>({
+      infiniteQueryOptions: PAGING_OPTIONS,
+      query:
+        ({ queryArg, pageParam }) =>
+        ({ database }) =>
+          selectNearestCustomerPage(database, queryArg, pageParam),
+      providesTags: ['Customer', 'Order', 'Event'],
+    }),
+    getCustomer: build.query<CustomerDetail | null, string>({
       query:
         (customerId) =>
         ({ database }) =>
-          selectCustomer(database, customerId),
-      providesTags: ['Customer', 'Order', 'Event'],
+          selectCustomerDetail(database, customerId),
+      providesTags: ['Customer', 'Order', 'Event', 'Round'],
+    }),
+    findTown: build.query<GeocoderMatch | null, GeocoderAddress>({
+      query:
+        (address) =>
+        ({ geocoder }) =>
+          geocoder.lookup(address),
+      keepUnusedDataFor: 0,
+    }),
+    deleteCustomer: build.mutation<null, string>({
+      query: bindService(deleteCustomer),
+      invalidatesTags: ['Customer', 'Event', 'Round'],
     }),
     saveCustomer: build.mutation<null, Customer>({
       query: bindService(saveCustomer),

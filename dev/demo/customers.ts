@@ -31,10 +31,22 @@ const DEMO_CUSTOMERS: DemoCustomer[] = [
   ['Pasticceria Bellavista', 'Piazza del Forno 1', '40017', 'San Giovanni in Persiceto'],
 ];
 
+const CONTACT_NAMES = ['Marta Bianchi', 'Luca Ferri', null, 'Elena Conti', 'Paolo Neri'];
+
+const NOTES = [
+  'Closed on Monday mornings. Deliveries at the back door.',
+  null,
+  null,
+  null,
+  'Ask for the chef after 15:00.',
+];
+
 export async function insertDemoCustomers(dependencies: Dependencies): Promise<Customer[]> {
   const customers = DEMO_CUSTOMERS.map(([businessName, address, postalCode, city, lat, lon], index) => {
     const serial = String(index).padStart(2, '0');
     const contact = {
+      contactName: CONTACT_NAMES[index % CONTACT_NAMES.length],
+      notes: NOTES[index % NOTES.length],
       phone: `051 000 00${serial}`,
       email: `shop${serial}@example.com`,
       vatNumber: `111111111${serial}`,

@@ -1,10 +1,17 @@
+import { CustomerDetailScreen } from '@/screens/customers/CustomerDetail';
 import { CustomerFormScreen } from '@/screens/customers/CustomerForm';
+import { CustomerPinScreen } from '@/screens/customers/CustomerPin';
 import type { ScreenRegistry } from '../types';
 
 export type CustomerRoutes = {
   CustomerForm: { customerId?: string };
   CustomerDetail: { customerId: string };
-  CustomerPin: { customerId: string };
+  /** The editor starts at the customer's pin, or at the town with `shouldLocate` or without a pin. */
+  CustomerPin: { customerId: string; shouldLocate?: boolean };
 };
 
-export const CUSTOMER_SCREENS: ScreenRegistry<keyof CustomerRoutes> = { CustomerForm: CustomerFormScreen };
+export const CUSTOMER_SCREENS: ScreenRegistry<keyof CustomerRoutes> = {
+  CustomerForm: CustomerFormScreen,
+  CustomerDetail: CustomerDetailScreen,
+  CustomerPin: CustomerPinScreen,
+};

@@ -1,4 +1,6 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
@@ -6,14 +8,35 @@ import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { QueryScreen } from '@/components/QueryView';
 import { LAYOUT } from '@/config/layout';
-import { type Customer, customerSchema } from '@/domain/customer';
+import { useFeedback } from '@/context/FeedbackContext';
+import { type Customer, type CustomerDetail, customerSchema, isPinOutdated, isSamePlaceName } from '@/domain/customer';
 import type { ScreenProps } from '@/navigation/types';
 import { useGetCustomerQuery, useSaveCustomerMutation } from '@/store/customerApi';
+import { PinField } from './PinField';
+import { useCustomerDeletion } from './useCustomerDeletion';
 
-function CustomerForm({ customer }: { customer?: Customer }) {
+function CustomerForm({ customer }: { customer?: CustomerDetail }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { requestConfirmation } = useFeedback();
   const [customerId] = useState(() => customer?.id ?? createUuid());
   const [saveCustomer] = useSaveCustomerMutation();
+  const deletion = useCustomerDeletion(customer);
+
+  /** Resolves with the navigation action that leaves the form. */
+  async function saveAndCheckPin(edited: Customer) {
+    await saveCustomer(edited).unwrap();
+    if (!customer || !isPinOutdated(customer, edited)) return StackActions.pop();
+    const shouldCheckPin = await requestConfirmation({
+      title: t('customers.addressChanged.title'),
+      message: t('customers.addressChanged.message'),
+      confirmLabel: t('customers.addressChanged.check'),
+      cancelLabel: t('customers.addressChanged.keep'),
+    });
+    const shouldLocate = !isSamePlaceName(customer.city, edited.city);
+    return shouldCheckPin ? StackActions.replace('CustomerPin', { customerId, shouldLocate }) : StackActions.pop();
+  }
+
   return (
     <FormScreen
       title={t(customer ? 'customers.edit' : 'customers.new')}
@@ -30,9 +53,11 @@ function CustomerForm({ customer }: { customer?: Customer }) {
         notes: customer?.notes ?? '',
         pin: customer?.pin ?? null,
       }}
-      onSubmit={(values) => saveCustomer({ id: customerId, ...values }).unwrap()}
+      onSubmit={(values) => saveAndCheckPin({ id: customerId, ...values })}
+      onSaved={(action) => navigation.dispatch(action)}
+      deletion={deletion}
     >
-      {({ control }) => (
+      {({ control, watch }) => (
         <>
           <FormTextField control={control} name="businessName" kind="name" label={t('customers.businessName')} />
           <FormTextField control={control} name="contactName" kind="name" label={t('customers.contactName')} />
@@ -47,6 +72,11 @@ function CustomerForm({ customer }: { customer?: Customer }) {
             />
             <FormTextField control={control} name="city" kind="name" label={t('customers.city')} style={LAYOUT.fill} />
           </View>
+          <Controller
+            control={control}
+            name="pin"
+            render={({ field }) => <PinField pin={field.value} city={watch('city').trim()} onChange={field.onChange} />}
+          />
           <FormTextField control={control} name="phone" kind="phone" label={t('fields.phone')} />
           <FormTextField control={control} name="email" kind="email" label={t('fields.email')} />
           <FormTextField control={control} name="vatNumber" kind="code" label={t('fields.vatNumber')} />

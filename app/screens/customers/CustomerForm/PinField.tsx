@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { BottomSheetModal } from '@/components/BottomSheetModal';
+import { GroupRow, RowGroup } from '@/components/RowGroup';
+import { RADII, useColors } from '@/config/theme';
+import type { CustomerPin } from '@/domain/customer';
+import { MiniMap } from '../shared/MiniMap';
+import { PinEditor } from '../shared/PinEditor';
+
+interface PinFieldProps {
+  pin: CustomerPin | null;
+  /** The current text of the city field. */
+  city: string;
+  onChange(pin: CustomerPin | null): void;
+}
+
+export function PinField({ pin, city, onChange }: PinFieldProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [editorMode, setEditorMode] = useState<'locate' | 'manual' | null>(null);
+  const [isCityRequired, setIsCityRequired] = useState(false);
+  const openManualEditor = () => setEditorMode('manual');
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="caption" color="secondaryText">
+        {t('pinEditor.title')}
+      </AppText>
+      <View style={[styles.card, { backgroundColor: colors.card }]}>
+        {pin && <MiniMap pin={pin} onPress={openManualEditor} />}
+        <RowGroup>
+          <GroupRow
+            icon="map-search-outline"
+            color="primary"
+            label={t('pinEditor.locate')}
+            onPress={() => (city ? setEditorMode('locate') : setIsCityRequired(true))}
+          />
+          <GroupRow
+            icon="map-marker-outline"
+            label={t(pin ? 'pinEditor.move' : 'pinEditor.placeByHand')}
+            onPress={openManualEditor}
+          />
+          {pin && (
+            <GroupRow
+              icon="map-marker-off-outline"
+              label={t('pinEditor.remove')}
+              trailingIcon={null}
+              onPress={() => onChange(null)}
+            />
+          )}
+        </RowGroup>
+      </View>
+      {isCityRequired && !city && (
+        <AppText role="alert" variant="caption" color="error">
+          {t('pinEditor.cityRequired')}
+        </AppText>
+      )}
+      {editorMode && (
+        <BottomSheetModal hasList title={t('pinEditor.title')} onDismiss={() => setEditorMode(null)}>
+          <PinEditor
+            city={editorMode === 'locate' ? city : null}
+            initialPin={pin}
+            submitLabel={t('common.done')}
+            onSubmit={(newPin) => {
+              onChange(newPin);
+              setEditorMode(null);
+            }}
+          />
+        </BottomSheetModal>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 }, card: { borderRadius: RADII.card, overflow: 'hidden' } });
