@@ -6,16 +6,19 @@ export const LANGUAGES = ['en', 'it'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
 export interface Settings {
   agentName: string;
   agentDetails: string;
   defaultVatPercent: number;
   currency: string;
   countryCode: string;
-  appearance: 'system' | 'light' | 'dark';
+  appearance: (typeof APPEARANCES)[number];
   language: 'system' | Language;
   catalogViewMode: 'list' | 'grid';
   catalogSupplierId: string | null;
+  /** When the data of the last saved backup was read. */
   lastBackupAt: Instant | null;
   backupNoticeDismissedAt: Instant | null;
 }

@@ -1,5 +1,8 @@
+import { Mutex } from 'async-mutex';
 import { v4 as createUuid } from 'uuid';
+import type { Database } from '@/database/database';
 import { AppError, serializeError } from '@/domain/errors';
+import { MEDIA_DIRECTORY } from '@/domain/mediaPath';
 import type { ResizeOptions } from '@/platform/media';
 import type { FileStorage } from '@/platform/storage';
 import type { Dependencies } from './dependencies';
@@ -7,7 +10,20 @@ import type { Dependencies } from './dependencies';
 // A media path is relative to the documents directory, whose absolute path changes on iOS updates. Media files are
 // immutable. A file is written before its row is committed, and deleted after its row is.
 
-export const MEDIA_DIRECTORY = 'media';
+interface MediaState {
+  /** The files written since launch. Cleanup keeps them, because an open form may not have stored their rows yet. */
+  recentPaths: Set<string>;
+  /** Held by the operations on the whole media directory: cleanup, export and restore. */
+  directoryMutex: Mutex;
+}
+
+const mediaStates = new WeakMap<Database, MediaState>();
+
+export function getMediaState(database: Database): MediaState {
+  const state = mediaStates.get(database) ?? { recentPaths: new Set<string>(), directoryMutex: new Mutex() };
+  mediaStates.set(database, state);
+  return state;
+}
 
 export function resolveMediaPath(fileStorage: FileStorage, mediaPath: string): string {
   return `${fileStorage.documentsDirectory}/${mediaPath}`;
@@ -30,14 +46,16 @@ export interface MediaWriter {
 
 /** Runs `operation`, which writes media files and then commits their rows. If it fails, the files are deleted. */
 export async function runWithMediaWriter<Result>(
-  { fileStorage, imageResizer }: Dependencies,
+  { database, fileStorage, imageResizer }: Dependencies,
   operation: (mediaWriter: MediaWriter) => Promise<Result>
 ): Promise<Result> {
+  const { recentPaths } = getMediaState(database);
   const createdPaths: string[] = [];
 
   async function createFile(extension: string, writeFile: (path: string) => Promise<void>): Promise<string> {
     const mediaPath = `${MEDIA_DIRECTORY}/${createUuid()}.${extension}`;
     createdPaths.push(mediaPath);
+    recentPaths.add(mediaPath);
     await writeFile(resolveMediaPath(fileStorage, mediaPath));
     return mediaPath;
   }

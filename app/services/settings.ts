@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/database/database';
-import { selectStoredSettings } from '@/database/settingsRepository';
+import { selectStoredSettings, upsertSettings } from '@/database/settingsRepository';
 import { getFormatter } from '@/domain/formatter';
 import { createDefaultSettings, resolveLanguage, type Settings } from '@/domain/settings';
 import { i18n } from '@/lang';
@@ -10,6 +10,14 @@ export async function getSettings(
   executor: SqlExecutor = database
 ): Promise<Settings> {
   return { ...createDefaultSettings(localeProvider.getDeviceLocale()), ...(await selectStoredSettings(executor)) };
+}
+
+/** Stores the defaults that come from the device's region, so that a later change of region does not relabel prices. */
+export async function storeRegionDefaults(dependencies: Dependencies): Promise<void> {
+  const storedSettings = await selectStoredSettings(dependencies.database);
+  if (storedSettings.currency && storedSettings.countryCode) return;
+  const { currency, countryCode } = await getSettings(dependencies);
+  await upsertSettings(dependencies.database, { currency, countryCode });
 }
 
 /** Returns the translator and formatter for text that leaves the app: documents, file names, notifications. */

@@ -1,5 +1,92 @@
 import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
-  errors: {},
+  backup: {
+    notice: {
+      message: 'Alcuni ordini firmati sono senza backup da una settimana.',
+      action: 'Fai il backup',
+    },
+    age: {
+      never: 'Mai',
+      today: 'Oggi',
+      days_one: 'Ieri',
+      days_other: '{{count}} giorni fa',
+    },
+    counts: {
+      suppliers: 'Fornitori',
+      products: 'Prodotti',
+      customers: 'Clienti',
+      orders: 'Ordini',
+      events: 'Eventi',
+      rounds: 'Giri',
+    },
+    keepOpen: 'Tieni aperto Orderfolio fino al termine.',
+    cancelling: 'Annullamento…',
+    export: {
+      title: 'Esporta backup',
+      heading: 'Conserva una copia del tuo lavoro',
+      message:
+        'Un solo file zip contiene ordini, clienti, cataloghi e tutte le foto, i PDF e le registrazioni. Non ha password: conservalo in un posto riservato.',
+      lastBackup: 'Ultimo backup: {{date}}, {{time}}',
+      noBackup: 'Non hai ancora salvato un backup.',
+      start: 'Crea backup',
+      running: 'Creazione del backup',
+      failed: 'Il backup non è stato creato',
+      notSaved: 'Non è ancora salvato. Metti questo file fuori dal telefono, per esempio nel cloud o su un computer.',
+      save: 'Salva file',
+      saved: 'Backup salvato.',
+      confirmShare: {
+        title: 'Il backup è arrivato?',
+        message: 'Consideralo salvato solo se il file è arrivato a destinazione.',
+        confirm: 'Sì, è salvato',
+        cancel: 'Non ancora',
+      },
+    },
+    import: {
+      title: 'Importa backup',
+      heading: 'Recupera i tuoi dati',
+      message:
+        'Un backup sostituisce tutto ciò che c’è su questo telefono. Prima di confermare vedrai cosa contiene, e fino ad allora non cambia nulla.',
+      choose: 'Scegli il file di backup',
+      checking: 'Verifica del backup',
+      restoring: 'Importazione del backup',
+      failed: 'Non è stato importato nulla',
+      createdAt: 'Backup del giorno {{date}}',
+      current: 'Telefono',
+      incoming: 'Backup',
+      newerOrders_one: '{{count}} ordine su questo telefono è stato firmato dopo questo backup e andrà perso.',
+      newerOrders_other: '{{count}} ordini su questo telefono sono stati firmati dopo questo backup e andranno persi.',
+      exportFirst: 'Prima esporta un backup',
+      replace: 'Sostituisci tutti i dati',
+      confirm: {
+        title: 'Sostituire tutti i dati?',
+        message:
+          'Tutto ciò che c’è su questo telefono, compresi gli ordini firmati, viene sostituito dal backup del giorno {{date}}. Non si può annullare.',
+        confirm: 'Sostituisci',
+      },
+      done: 'Backup importato.',
+    },
+    missing: {
+      message_one: 'In questo backup manca {{count}} file. I dati collegati ci sono, ma il file non si aprirà.',
+      message_other: 'In questo backup mancano {{count}} file. I dati collegati ci sono, ma i file non si apriranno.',
+      unnamed: 'Evento non salvato',
+      more: 'e altri {{count}}',
+      logo: 'Logo',
+      productImage: 'Foto del prodotto',
+      techSheet: 'Scheda tecnica',
+      signature: 'Firma',
+      orderPdf: 'PDF firmato',
+      thumbnail: 'Miniatura',
+      attachment: 'Allegato',
+    },
+  },
+  errors: {
+    backupCancelled: 'Operazione annullata. Non è cambiato nulla.',
+    backupDamaged: 'Questo file zip è incompleto o danneggiato. Scaricalo o copialo di nuovo.',
+    backupForeign: 'Questo file non è un backup di Orderfolio. Scegli il file zip creato da Esporta backup.',
+    backupDatabaseCorrupt: 'I dati di questo backup sono danneggiati. Prova con un backup precedente.',
+    backupTooNew: 'Questo backup viene da una versione più recente di Orderfolio. Aggiorna l’app per importarlo.',
+    backupUnsafe: 'Questo backup rimanda a file esterni alle sue cartelle, quindi importarlo non è sicuro.',
+    backupNeedsSpace: 'Lo spazio sul telefono non basta. Libera almeno {{megabytes}} MB e riprova.',
+  },
 };

@@ -1,4 +1,4 @@
-import { open } from 'react-native-nitro-sqlite';
+import { NitroSQLite, open } from 'react-native-nitro-sqlite';
 import type { SqlDriver, SqlValue } from '@/platform/storage';
 import { fileStorage } from './fileStorage';
 
@@ -10,8 +10,22 @@ function getDatabasePath(databaseName: string): string {
   return `${fileStorage.documentsDirectory}/${databaseName}`;
 }
 
+const openedNames = new Set<string>();
+
+/** The native connection outlives a reload of the JavaScript runtime, after which `open` would throw. */
+function closeStaleConnection(databaseName: string): void {
+  if (openedNames.has(databaseName)) return;
+  openedNames.add(databaseName);
+  try {
+    NitroSQLite.native.close(databaseName);
+  } catch {
+    // No connection was open, as on every normal launch.
+  }
+}
+
 export const sqlDriver: SqlDriver = {
   async open(databaseName) {
+    closeStaleConnection(databaseName);
     const connection = open({ name: databaseName });
     return {
       async execute<Row>(sql: string, params: SqlValue[]) {

@@ -1,31 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { BackupNotice } from '@/components/BackupNotice';
+import { Icon, type IconName } from '@/components/Icon';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { TitleBar } from '@/components/TitleBar';
-import { currencySchema, defaultVatSchema } from '@/domain/settings';
+import { LAYOUT } from '@/config/layout';
+import { getCountryName } from '@/domain/countries';
+import type { Language } from '@/domain/settings';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useListEventKindsQuery } from '@/store/eventApi';
 import { useSettings } from '@/store/settingsApi';
 import { useListSuppliersQuery } from '@/store/supplierApi';
 import { AgentCard } from './AgentCard';
-import { SettingSheet } from './SettingSheet';
+import { DataRows } from './DataRows';
+import { type PreferenceName, PreferenceSheet } from './PreferenceSheet';
 
 export function SettingsMenuScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const { formatPercent, formatDecimalInput } = useFormatter();
-  const settings = useSettings();
+  const { formatPercent } = useFormatter();
+  const { agentName, defaultVatPercent, currency, countryCode, appearance, language } = useSettings();
   const { data: suppliers } = useListSuppliersQuery();
-  const [openSheet, setOpenSheet] = useState<'vat' | 'currency' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { data: eventKinds } = useListEventKindsQuery();
+  const [editedName, setEditedName] = useState<PreferenceName | null>(null);
+  const countryName = getCountryName(countryCode, i18n.language as Language);
+
+  const renderPreference = (name: PreferenceName, icon: IconName, label: string, value: string) => (
+    <GroupRow hasIconTile icon={icon} label={label} value={value} onPress={() => setEditedName(name)} />
+  );
 
   return (
     <Screen>
       <TitleBar variant="tab" title={t('tabs.Settings')} />
       <ScrollBody>
-        <AgentCard agentName={settings.agentName} onPress={() => navigation.navigate('AgentForm')} />
+        <BackupNotice />
+        <AgentCard agentName={agentName} onPress={() => navigation.navigate('AgentForm')} />
         <RowGroup>
           <GroupRow
             hasIconTile
@@ -36,38 +50,44 @@ export function SettingsMenuScreen() {
           />
           <GroupRow
             hasIconTile
-            icon="percent-outline"
-            label={t('settings.defaultVat')}
-            value={formatPercent(settings.defaultVatPercent)}
-            onPress={() => setOpenSheet('vat')}
+            icon="tag-multiple-outline"
+            label={t('settings.eventKinds')}
+            value={eventKinds?.length.toString()}
+            onPress={() => navigation.navigate('EventKinds')}
           />
+          {renderPreference(
+            'defaultVatPercent',
+            'percent-outline',
+            t('settings.defaultVat'),
+            formatPercent(defaultVatPercent)
+          )}
+          {renderPreference('currency', 'cash-multiple', t('settings.currency'), currency)}
+          {renderPreference('countryCode', 'earth', t('settings.country'), countryName)}
+        </RowGroup>
+        <DataRows />
+        <RowGroup>
+          {renderPreference(
+            'appearance',
+            'theme-light-dark',
+            t('settings.appearance'),
+            t(`settings.appearances.${appearance}`)
+          )}
+          {renderPreference('language', 'translate', t('settings.language'), t(`settings.languages.${language}`))}
           <GroupRow
             hasIconTile
-            icon="cash-multiple"
-            label={t('settings.currency')}
-            value={settings.currency}
-            onPress={() => setOpenSheet('currency')}
+            icon="information-outline"
+            label={t('settings.about.title')}
+            onPress={() => navigation.navigate('About')}
           />
         </RowGroup>
+        <View style={[LAYOUT.row, LAYOUT.centered]}>
+          <Icon name="shield-lock-outline" size={14} color="secondaryText" />
+          <AppText variant="caption" color="secondaryText" style={LAYOUT.shrink}>
+            {t('settings.privacyNote')}
+          </AppText>
+        </View>
       </ScrollBody>
-      {openSheet === 'vat' && (
-        <SettingSheet
-          name="defaultVatPercent"
-          schema={defaultVatSchema}
-          initialText={formatDecimalInput(settings.defaultVatPercent)}
-          field={{ kind: 'decimal', label: t('settings.defaultVat'), hint: t('settings.defaultVatHint'), suffix: '%' }}
-          onDismiss={closeSheet}
-        />
-      )}
-      {openSheet === 'currency' && (
-        <SettingSheet
-          name="currency"
-          schema={currencySchema}
-          initialText={settings.currency}
-          field={{ kind: 'code', label: t('settings.currency'), hint: t('settings.currencyHint'), maxLength: 3 }}
-          onDismiss={closeSheet}
-        />
-      )}
+      {editedName && <PreferenceSheet name={editedName} onDismiss={() => setEditedName(null)} />}
     </Screen>
   );
 }
