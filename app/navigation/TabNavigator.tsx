@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { AnalysesScreen } from '@/screens/analyses/Analyses';
 import { CatalogScreen } from '@/screens/catalog/Catalog';
 import { CustomerListScreen } from '@/screens/customers/CustomerList';
@@ -28,6 +29,7 @@ const TABS: { name: keyof TabRoutes; component: ComponentType; icon: IconName; s
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -53,7 +55,7 @@ export function TabNavigator() {
                 weight={focused ? 'bold' : 'regular'}
                 color={focused ? 'primary' : 'secondaryText'}
                 allowFontScaling={false}
-                style={styles.label}
+                style={[styles.label, isNarrow && styles.narrowLabel]}
               >
                 {t(`tabs.${name}`)}
               </AppText>
@@ -66,4 +68,7 @@ export function TabNavigator() {
 }
 
 // The negative margin lets a label use the padding of its tab at a window width of 320.
-const styles = StyleSheet.create({ label: { flexShrink: 0, marginHorizontal: -8, textAlign: 'center' } });
+const styles = StyleSheet.create({
+  label: { flexShrink: 0, marginHorizontal: -8, textAlign: 'center' },
+  narrowLabel: { fontSize: 10 },
+});

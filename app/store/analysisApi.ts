@@ -6,7 +6,7 @@ import {
   selectOrderedProductPage,
 } from '@/database/analysisRepository';
 import type { Page } from '@/database/sql';
-import type { Analysis, AnalysisMatch } from '@/domain/analysis';
+import type { Analysis, AnalysisMatch, AnalysisType } from '@/domain/analysis';
 import type { ProductListItem } from '@/domain/product';
 import { api, PAGING_OPTIONS } from './api';
 
@@ -17,11 +17,10 @@ export const {
   useListOrderedProductsInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    runAnalysis: build.query<AnalysisMatch[], Analysis>({
+    runAnalysis: build.query<{ type: AnalysisType; matches: AnalysisMatch[] }, Analysis>({
       query:
         (analysis) =>
-        ({ database }) =>
-          selectAnalysisMatches(database, analysis),
+        async ({ database }) => ({ type: analysis.type, matches: await selectAnalysisMatches(database, analysis) }),
       structuralSharing: false,
       providesTags: ['Customer', 'Order', 'Event', 'Product'],
     }),

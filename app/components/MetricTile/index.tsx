@@ -46,7 +46,7 @@ export function MetricTileRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-  tile: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', borderRadius: RADII.card, padding: SPACING.card, gap: 2 },
+  tile: { flexGrow: 1, minWidth: '48.5%', maxWidth: '100%', borderRadius: RADII.card, padding: SPACING.card, gap: 2 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   value: { fontSize: 20 },
 });

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { RoundButton } from '@/components/RoundButton';
 import { LAYOUT } from '@/config/layout';
 import { SIZES, SPACING } from '@/config/theme';
-
-const NARROW_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 interface TitleBarProps {
   title: string;
@@ -21,7 +20,7 @@ interface TitleBarProps {
 export function TitleBar({ title, subtitle, variant = 'back', children }: TitleBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const isTab = variant === 'tab';
   return (
     <View style={[styles.bar, !isTab && styles.barWithButton]}>

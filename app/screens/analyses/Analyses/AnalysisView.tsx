@@ -28,8 +28,7 @@ export function AnalysisView() {
   const [isSelecting, setIsSelecting] = useState(false);
   const sort = location.position ? preferredSort : 'date';
   const query = useAnalysisResults(criteria, { position: location.position, radiusKm, sort });
-  const results = query.error ? [] : (query.data?.results ?? []);
-  const excludedCount = query.data?.excludedCount ?? 0;
+  const { results = [], excludedCount = 0, type = criteria.type } = query.data ?? {};
   const closeSelection = useCallback(() => setIsSelecting(false), []);
   const changeCriteria = (changes: Partial<Criteria>) => setCriteria({ ...criteria, ...changes });
 
@@ -38,14 +37,14 @@ export function AnalysisView() {
     if (nextSort === 'distance' && !location.position) location.requestPosition();
   }
 
-  if (isSelecting) return <RoundSelection results={results} type={criteria.type} onClose={closeSelection} />;
+  if (isSelecting) return <RoundSelection results={results} type={type} onClose={closeSelection} />;
   return (
     <CardList
       items={results}
       renderItem={(result) => (
         <ResultRow
           result={result}
-          type={criteria.type}
+          type={type}
           onPress={() => navigation.navigate('CustomerDetail', { customerId: result.id })}
         />
       )}
