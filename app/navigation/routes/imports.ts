@@ -1,3 +1,5 @@
+import { CatalogImportScreen } from '@/screens/imports/CatalogImport';
+import { CustomerImportScreen } from '@/screens/imports/CustomerImport';
 import type { ScreenRegistry } from '../types';
 
 export type ImportRoutes = {
@@ -5,4 +7,7 @@ export type ImportRoutes = {
   CustomerImport: undefined;
 };
 
-export const IMPORT_SCREENS: ScreenRegistry<keyof ImportRoutes> = {};
+export const IMPORT_SCREENS: ScreenRegistry<keyof ImportRoutes> = {
+  CatalogImport: CatalogImportScreen,
+  CustomerImport: CustomerImportScreen,
+};
