@@ -22,9 +22,11 @@ export function selectOrder(executor: SqlExecutor, orderId: string): Promise<Ord
 }
 
 function buildFilterCondition({ status, supplierId, customerId, dateRange }: OrderFilter) {
+  // Most orders are sent, so any other status is more selective than a supplier. The unary plus excludes its index.
+  const supplierColumn = status && status !== 'sent' ? '+supplier_id' : 'supplier_id';
   return combineConditions([
     status && ['status = ?', status],
-    supplierId && ['supplier_id = ?', supplierId],
+    supplierId && [`${supplierColumn} = ?`, supplierId],
     customerId && ['customer_id = ?', customerId],
     dateRange && ['order_date BETWEEN ? AND ?', dateRange.startDate, dateRange.endDate],
   ]);

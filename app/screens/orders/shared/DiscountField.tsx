@@ -42,7 +42,10 @@ export function DiscountField<Values extends FieldValues, Output>({
       suffix="%"
       error={errorKey && t(errorKey)}
       onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onBlur={() => {
+        setIsKeyUsed(false);
+        field.onBlur();
+      }}
       trailing={
         <RoundButton
           icon="plus-box"
