@@ -64,4 +64,32 @@ test('order with every optional field', async ({ app, capture, page }) => {
   await app.pressButton('Confirm');
   await page.getByRole('img', { name: 'PDF page 1' }).waitFor();
   await capture('orders-pdf');
+  await (await app.downloadFile('Share')).saveAs('build/screenshots/order.pdf');
+});
+
+test('trade terms', async ({ app, capture }) => {
+  await app.openTab('Customers');
+  await app.pressButton(/Alimentari Centrale/);
+  await capture('orders-repeat');
+  await app.pressButton(/Trade terms/);
+  await capture('trade-terms');
+  await app.pressButton(/^Cantina Altacosta Customer code/);
+  await app.fillFields({ 'Usual discount': '50+' });
+  await app.pressButton('Save');
+  await capture('trade-terms-invalid');
+});
+
+test('customer without purchases', async ({ app, capture }) => {
+  await app.pressButton('New order');
+  await app.pressButton(/Mercato Verde/);
+  await app.pressButton(/^Frantoio Valverde \d+ products/);
+  await app.pressButton(/Bought before/, 'radio');
+  await capture('orders-no-purchases');
+});
+
+test('failed PDF', async ({ app, capture }) => {
+  await app.setSimulator({ failingSql: 'SET pdf_path' });
+  await app.pressButton(/Signed$/);
+  await app.getButton('Retry').waitFor();
+  await capture('orders-pdf-failed');
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { requireOrder } from '@/services/orders/orders';
 import { insertOrder } from '../../../../test/builders/orders';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
@@ -41,7 +41,8 @@ test.each([
 ])('after a share with an unknown outcome, the answer %p leaves the order %s', async (answer, expectedStatus) => {
   dependencies.documentSharer.outcome = 'unknown';
   await openPdf();
-  await pressButton('Share');
+  // pressButton awaits the handler, which here awaits the answer.
+  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
   await screen.findByText('Did you send the order?');
 
   await pressButton(answer);

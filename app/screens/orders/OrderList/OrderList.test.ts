@@ -51,7 +51,7 @@ test('lists the unsent orders after one tap', async () => {
 });
 
 test('shows this month’s signed amount before VAT', async () => {
-  const tile = await screen.findByRole('button', { name: 'This month, before VAT' });
+  const tile = await screen.findByRole('button', { name: 'Jan, before VAT' });
 
   expect(await within(tile).findByText('€10.00')).toBeOnTheScreen();
 });

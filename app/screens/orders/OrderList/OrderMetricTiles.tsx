@@ -19,12 +19,13 @@ interface OrderMetricTilesProps {
 export function OrderMetricTiles({ filter, onChange }: OrderMetricTilesProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney } = useFormatter();
+  const { formatDate, formatMoney } = useFormatter();
   const { currency: defaultCurrency } = useSettings();
+  const today = useToday();
   const { period, status, supplierId } = filter;
   const { data, isError } = useGetOrderMetricsQuery({
     supplierId,
-    dateRange: resolvePeriod(period ?? 'thisMonth', useToday()),
+    dateRange: resolvePeriod(period ?? 'thisMonth', today),
   });
   const metrics = isError ? undefined : data;
   const amounts = metrics?.signedSubtotals.map(({ subtotalCents, currency }) => formatMoney(subtotalCents, currency));
@@ -33,7 +34,7 @@ export function OrderMetricTiles({ filter, onChange }: OrderMetricTilesProps) {
     <MetricTileRow>
       <MetricTile
         icon="chart-line"
-        label={t(period ? 'orders.signedInPeriod' : 'orders.signedThisMonth')}
+        label={period ? t('orders.signedInPeriod') : t('orders.signedThisMonth', { month: formatDate(today, 'month') })}
         value={amounts ? amounts.join('\n') || formatMoney(0, defaultCurrency) : MISSING_VALUE}
         onPress={() => navigation.navigate('SalesSummary')}
       />

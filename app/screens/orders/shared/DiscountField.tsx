@@ -1,6 +1,6 @@
+import type { ParseKeys } from 'i18next';
 import { useRef, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { RoundButton } from '@/components/RoundButton';
