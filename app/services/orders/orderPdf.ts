@@ -1,15 +1,16 @@
 import { selectCustomer } from '@/database/customerRepository';
+import { selectOrderLines } from '@/database/orderLineRepository';
 import { updateOrderPdf } from '@/database/orderRepository';
 import { selectSupplier } from '@/database/supplierRepository';
 import { AppError, requireRecord } from '@/domain/errors';
-import type { OrderWithLines } from '@/domain/order';
+import type { Order } from '@/domain/order';
 import { renderOrderHtml } from '@/domain/orderDocument';
 import type { Dependencies } from '../dependencies';
 import { deleteMediaFiles, resolveMediaPath, runWithMediaWriter } from '../mediaFiles';
 import { getLocalization, getSettings } from '../settings';
-import { getOrderWithLines, requireOrder } from './orders';
+import { requireOrder } from './orders';
 
-async function buildOrderHtml(dependencies: Dependencies, order: OrderWithLines): Promise<string> {
+async function buildOrderHtml(dependencies: Dependencies, order: Order): Promise<string> {
   const { database, fileStorage } = dependencies;
   const { signedAt, signaturePath, supplierId, customerId } = order;
   if (!signedAt || !signaturePath) throw new AppError('orderNotSigned', `orderId=${order.id} has no signature`);
@@ -17,7 +18,7 @@ async function buildOrderHtml(dependencies: Dependencies, order: OrderWithLines)
   const supplier = requireRecord(await selectSupplier(database, supplierId), `supplierId=${supplierId}`);
   const settings = await getSettings(dependencies);
   return renderOrderHtml({
-    order: { ...order, signedAt },
+    order: { ...order, signedAt, lines: await selectOrderLines(database, order.id) },
     supplier,
     customer: requireRecord(await selectCustomer(database, customerId), `customerId=${customerId}`),
     agent: settings,
@@ -30,7 +31,7 @@ async function buildOrderHtml(dependencies: Dependencies, order: OrderWithLines)
 /** Returns the media path of the order's PDF, generating it once. A stored PDF is the record and is never replaced. */
 export async function ensureOrderPdf(dependencies: Dependencies, orderId: string): Promise<string> {
   const { database, fileStorage, pdfGenerator } = dependencies;
-  const order = requireRecord(await getOrderWithLines(dependencies, orderId), `orderId=${orderId}`);
+  const order = await requireOrder(database, orderId);
   if (order.pdfPath) return order.pdfPath;
 
   const temporaryPath = await pdfGenerator.generatePdf(await buildOrderHtml(dependencies, order));

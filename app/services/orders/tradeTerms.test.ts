@@ -1,4 +1,5 @@
 import { selectTradeTerms } from '@/database/tradeTermsRepository';
+import { createBackupZip, readInstallData, restoreBackupZip } from '../../../test/builders/backups';
 import { insertCustomer } from '../../../test/builders/customers';
 import { buildOrderHeader, insertOrder } from '../../../test/builders/orders';
 import { insertProduct } from '../../../test/builders/products';
@@ -16,7 +17,10 @@ let parties;
 
 beforeEach(async () => {
   dependencies = await createTestDependencies();
-  parties = { customerId: await insertCustomer(dependencies), supplierId: await insertSupplier(dependencies) };
+  parties = {
+    customerId: await insertCustomer(dependencies),
+    supplierId: await insertSupplier(dependencies, { commissionPercent: 8 }),
+  };
   await saveTradeTerms(dependencies, { ...parties, ...TERMS });
 });
 
@@ -92,4 +96,16 @@ test('gives a duplicate the current payment terms', async () => {
   const duplicate = await getOrder({ id: await duplicateOrder(dependencies, id) });
 
   expect(duplicate).toMatchObject({ ...TERMS, paymentTerms: '90 days' });
+});
+
+test('restores terms, line details and commissions from a backup', async () => {
+  const lines = [{ additionalDiscountPercents: [10], unitPriceCents: 850, note: 'Gift wrap' }, { isFreeGoods: true }];
+  await insertOrder(dependencies, { ...parties, status: 'signed', lines });
+  const otherInstall = await createTestDependencies();
+
+  await restoreBackupZip(otherInstall, await createBackupZip(dependencies));
+
+  const restoredData = await readInstallData(otherInstall);
+  expect(restoredData.rowsByTable.trade_terms).toHaveLength(1);
+  expect(restoredData).toEqual(await readInstallData(dependencies));
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { BackupNotice } from '@/components/BackupNotice';
 import { EmptyListView, NoMatchView } from '@/components/EmptyListView';
 import { MenuButton } from '@/components/MenuButton';
 import { OrderRow } from '@/components/OrderRow';
@@ -72,6 +73,7 @@ export function OrderListScreen() {
       )}
       <PagedList
         query={ordersQuery}
+        header={<BackupNotice />}
         renderItem={(order, previousOrder) => (
           <>
             {order.orderDate !== previousOrder?.orderDate && (
