@@ -15,6 +15,12 @@ beforeEach(async () => {
   dependencies = await createTestDependencies();
 });
 
+/** Unlike `pressButton`, does not await the handler, which stays pending until a later press. */
+async function startAction(name) {
+  const button = await screen.findByRole('button', { name });
+  await runInteraction(() => void fireEvent.press(button));
+}
+
 async function openSettings() {
   await renderApp(dependencies);
   await openTab('Settings');
@@ -23,7 +29,7 @@ async function openSettings() {
 async function createBackup() {
   await openSettings();
   await pressButton(/Export backup/);
-  await pressButton('Create backup');
+  await startAction('Create backup');
 }
 
 async function chooseBackupFile(content) {
@@ -55,7 +61,7 @@ describe('export', () => {
     ['Not yet', null],
   ])('records a shared backup according to the answer "%s"', async (answer, expectedInstant) => {
     await createBackup();
-    await pressButton('Share');
+    await startAction('Share');
 
     await pressButton(answer);
 
@@ -91,7 +97,7 @@ describe('import', () => {
     await insertCustomer(dependencies, { businessName: 'Old customer' });
     await chooseBackupFile(await createOtherBackupZip());
 
-    await pressButton('Replace all data');
+    await startAction('Replace all data');
     await pressButton('Replace');
 
     expect(await screen.findByText('Restored customer')).toBeOnTheScreen();
