@@ -6,10 +6,18 @@ import { openTab, pressButton, renderApp, runInteraction, waitUntilHidden } from
 
 const PAGE_SIZE = { width: 400, height: 360 };
 
-function swipeToPage(index) {
+/** The test renderer has no layout engine, so the test reports the sizes. */
+async function layOutGallery(pageCount) {
+  const layoutEvent = { nativeEvent: { layout: PAGE_SIZE } };
+  fireEvent(await screen.findByTestId('image-pager'), 'layout', layoutEvent);
+  fireEvent(screen.getByTestId('image-pages'), 'layout', layoutEvent);
+  fireEvent(screen.getByTestId('image-pages'), 'contentSizeChange', PAGE_SIZE.width * pageCount, PAGE_SIZE.height);
+}
+
+function swipeToPage(index, pageCount) {
   const nativeEvent = {
     contentOffset: { x: PAGE_SIZE.width * index, y: 0 },
-    contentSize: { ...PAGE_SIZE, width: PAGE_SIZE.width * 5 },
+    contentSize: { ...PAGE_SIZE, width: PAGE_SIZE.width * pageCount },
     layoutMeasurement: PAGE_SIZE,
   };
   return runInteraction(() => fireEvent.scroll(screen.getByTestId('image-pages'), { nativeEvent }));
@@ -36,9 +44,9 @@ test('acceptance 7: with 5 images and a sheet, the grid shows the first, the det
   await pressButton('Save');
   await waitUntilHidden('Save');
 
-  fireEvent(await screen.findByTestId('image-pager'), 'layout', { nativeEvent: { layout: PAGE_SIZE } });
+  await layOutGallery(imageContents.length);
   for (const [index, expectedContent] of imageContents.entries()) {
-    await swipeToPage(index);
+    await swipeToPage(index, imageContents.length);
     expect(screen.getByText(`${index + 1} / 5`)).toBeOnTheScreen();
     expect(readImage(await screen.findByRole('button', { name: `Enlarge photo ${index + 1}` }))).toBe(expectedContent);
   }

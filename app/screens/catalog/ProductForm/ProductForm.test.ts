@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { selectProductByCode } from '@/database/productRepository';
 import { getProductDetails } from '@/services/products';
 import { insertOrder } from '../../../../test/builders/orders';
@@ -79,7 +79,8 @@ test('includes the photos that are still being resized when Save is pressed', as
   dependencies.imageResizer.resizeImage = (...args) => resumed.then(() => resizeImage(...args));
   await openStoredForm();
   await addImages('Choose from library', ['d', 'e']);
-  await pressButton('Save');
+  // pressButton would wait for the save, which waits for the resizer.
+  await runInteraction(() => void fireEvent.press(screen.getByRole('button', { name: 'Save' })));
   await runInteraction(resumeResizing);
   await waitUntilHidden('Save');
   expect((await readProductMedia(dependencies, productId)).images).toEqual(['a', 'b', 'c', 'd', 'e']);
