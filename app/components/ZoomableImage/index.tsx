@@ -65,7 +65,13 @@ export function ZoomableImage({ uri, label, onZoomChange }: ZoomableImageProps) 
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)} touchAction={isZoomed ? 'none' : 'pan-x'}>
       <View collapsable={false} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)} style={styles.viewport}>
         <Animated.View testID="zoomable-image" style={[LAYOUT.fill, zoomStyle]}>
-          <Image source={{ uri }} alt={label} resizeMode="contain" style={LAYOUT.fill} />
+          <Image
+            source={{ uri }}
+            accessible={label !== undefined}
+            aria-label={label}
+            resizeMode="contain"
+            style={LAYOUT.fill}
+          />
         </Animated.View>
       </View>
     </GestureDetector>
