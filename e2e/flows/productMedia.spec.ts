@@ -99,7 +99,7 @@ test('dragging an image to the front makes it the cover', async ({ app, page }) 
   await page.mouse.down();
   // The image grows when the long press has started the drag.
   await expect.poll(async () => (await draggedImage.boundingBox()).width).toBeGreaterThan(restingWidth);
-  await page.mouse.move(end.x - 30, end.y, { steps: 20 });
+  await page.mouse.move(end.x - 30, end.y, { steps: 40 });
   await page.mouse.up();
   await expect(app.getButton('Photo 1 of 5').locator('img')).toHaveAttribute('src', expectedUri);
   await app.pressButton('Save');

@@ -61,11 +61,12 @@ export function ProgressStep({ task, onCancel }: { task: RunningTask; onCancel()
   const title = t(`mediaImport.${task.name}`);
   return (
     <>
-      <View style={styles.progress}>
+      <View style={[LAYOUT.fill, LAYOUT.centered, styles.progress]}>
+        <IconTile icon="image-multiple-outline" size={112} isRound />
         <AppText role="heading" variant="title" style={LAYOUT.centeredText}>
           {title}
         </AppText>
-        <View>
+        <View style={styles.progressTrack}>
           <ProgressBar aria-label={title} progress={task.percent / 100} style={styles.progressBar} />
         </View>
         <AppText variant="amount" style={LAYOUT.centeredText}>
@@ -140,6 +141,7 @@ export function ResultStep({ result }: { result: MediaImportResult }) {
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.card, padding: SPACING.page },
-  progress: { flex: 1, justifyContent: 'center', gap: SPACING.card, paddingHorizontal: 40 },
+  progress: { gap: SPACING.card, paddingHorizontal: 40 },
+  progressTrack: { width: '100%', maxWidth: 360 },
   progressBar: { height: 8, borderRadius: RADII.pill },
 });

@@ -12,8 +12,9 @@ import type { ProductImage } from '@/domain/product';
 const THUMBNAIL_SIZE = 80;
 const CELL_MARGIN = SPACING.gap / 2;
 const LONG_PRESS_DELAY_MS = 250;
-// Above the platforms' touch slop, so that a swipe scrolls the list before the drag gesture claims it.
-const DRAG_ACTIVATION_DISTANCE = 20;
+// The gesture that activates first wins: scrolling above the touch slop, and the list's pan gesture below it.
+const PAN_DISTANCE_AT_REST = 20;
+const PAN_DISTANCE_WHILE_DRAGGING = 5;
 
 interface ReorderableImagesProps {
   images: ProductImage[];
@@ -24,6 +25,7 @@ interface ReorderableImagesProps {
 export function ReorderableImages({ images, onChange }: ReorderableImagesProps) {
   const { t } = useTranslation();
   const [menuImage, setMenuImage] = useState<ProductImage | null>(null);
+  const [isDragging, setIsDragging] = useState(false);
   const describePosition = (index: number) => t('productImages.position', { number: index + 1, total: images.length });
 
   function renderImage({ item, drag }: RenderItemParams<ProductImage>) {
@@ -88,11 +90,15 @@ export function ReorderableImages({ images, onChange }: ReorderableImagesProps) 
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        activationDistance={isDragging ? PAN_DISTANCE_WHILE_DRAGGING : PAN_DISTANCE_AT_REST}
         data={images}
         keyExtractor={({ id }) => id}
         renderItem={renderImage}
-        onDragEnd={({ data }) => onChange(data)}
+        onDragBegin={() => setIsDragging(true)}
+        onDragEnd={({ data }) => {
+          setIsDragging(false);
+          onChange(data);
+        }}
         containerStyle={styles.list}
         contentContainerStyle={styles.content}
       />
