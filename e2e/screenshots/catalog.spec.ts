@@ -73,8 +73,8 @@ test('product form', async ({ app, capture }) => {
 test('archived product, from an order', async ({ app, capture }) => {
   await app.open({ isDemo: true });
   await app.openTab('Orders');
-  await app.pressButton(/Frantoio Valverde.*Draft$/);
-  await app.pressButton(/OL-750|Extra virgin olive oil 750 ml/);
+  await app.pressButton(/Draft$/);
+  await app.pressButton(/ × /);
   await app.pressButton(/Photos and/);
   await app.pressButton('Edit product');
   await app.pressButton('Delete product');
