@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
+import { ActionButton } from '@/components/ActionButton';
 import { ActionFooter } from '@/components/ActionFooter';
 import { AppText } from '@/components/AppText';
 import { CardRow } from '@/components/CardRow';
@@ -60,26 +61,25 @@ export function ProgressStep({ task, onCancel }: { task: RunningTask; onCancel()
   const { formatPercent } = useFormatter();
   const title = t(`mediaImport.${task.name}`);
   return (
-    <>
-      <View style={[LAYOUT.fill, LAYOUT.centered, styles.progress]}>
-        <IconTile icon="image-multiple-outline" size={112} isRound />
-        <AppText role="heading" variant="title" style={LAYOUT.centeredText}>
-          {title}
-        </AppText>
-        <View style={styles.progressTrack}>
-          <ProgressBar aria-label={title} progress={task.percent / 100} style={styles.progressBar} />
-        </View>
-        <AppText variant="amount" style={LAYOUT.centeredText}>
-          {formatPercent(task.percent)}
-        </AppText>
-        {task.name === 'importing' && (
-          <AppText color="secondaryText" style={LAYOUT.centeredText}>
-            {t('mediaImport.importingHint')}
-          </AppText>
-        )}
+    <View style={[LAYOUT.fill, LAYOUT.centered, styles.progress]}>
+      <IconTile icon="image-multiple-outline" size={112} isRound />
+      <AppText role="heading" variant="title" style={LAYOUT.centeredText}>
+        {title}
+      </AppText>
+      <View style={styles.progressControl}>
+        <ProgressBar aria-label={title} progress={task.percent / 100} style={styles.progressBar} />
       </View>
-      <ActionFooter primary={{ variant: 'secondary', label: t('common.cancel'), onPress: onCancel }} />
-    </>
+      <AppText variant="amount" style={LAYOUT.centeredText}>
+        {formatPercent(task.percent)}
+      </AppText>
+      {task.name === 'importing' && (
+        <AppText color="secondaryText" style={LAYOUT.centeredText}>
+          {t('mediaImport.importingHint')}
+        </AppText>
+      )}
+      {/* Not in the footer, where the second tap of a double tap on Import would press it. */}
+      <ActionButton variant="secondary" label={t('common.cancel')} onPress={onCancel} style={styles.progressControl} />
+    </View>
   );
 }
 
@@ -142,6 +142,6 @@ export function ResultStep({ result }: { result: MediaImportResult }) {
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.card, padding: SPACING.page },
   progress: { gap: SPACING.card, paddingHorizontal: 40 },
-  progressTrack: { width: '100%', maxWidth: 360 },
+  progressControl: { width: '100%', maxWidth: 360 },
   progressBar: { height: 8, borderRadius: RADII.pill },
 });
