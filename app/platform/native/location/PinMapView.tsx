@@ -62,7 +62,8 @@ export function PinMapView({ markers, route, routeColor, region, isInteractive, 
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onPress={placePin}
+      // A tap on the marker itself must not turn an approximate pin into an exact one.
+      onPress={(event) => event.nativeEvent.action !== 'marker-press' && placePin?.(event)}
       // A tap on a shop's own symbol arrives here and not at onPress.
       onPoiClick={placePin}
     >
@@ -71,6 +72,8 @@ export function PinMapView({ markers, route, routeColor, region, isInteractive, 
           coordinates={route.map(convertToLatLng)}
           strokeColor={routeColor}
           strokeWidth={3}
+          // With the default round cap, Android draws dots.
+          lineCap="butt"
           lineDashPattern={DASH_PATTERN}
         />
       )}

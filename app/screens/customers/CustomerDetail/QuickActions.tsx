@@ -38,7 +38,7 @@ export function QuickActions({ actions }: { actions: QuickAction[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  action: { flex: 1, alignItems: 'center', gap: 4 },
+  row: { flexDirection: 'row', marginHorizontal: -6 },
+  action: { flex: 1, alignItems: 'center', gap: 4, paddingHorizontal: 2 },
   circle: { width: 48, height: 48, borderRadius: RADII.pill },
 });

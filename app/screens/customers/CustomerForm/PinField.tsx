@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { BottomSheetModal } from '@/components/BottomSheetModal';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { RADII, useColors } from '@/config/theme';
 import type { CustomerPin } from '@/domain/customer';
 import { MiniMap } from '../shared/MiniMap';
-import { PinEditor } from '../shared/PinEditor';
+import { PinSheet } from './PinSheet';
 
 interface PinFieldProps {
   pin: CustomerPin | null;
@@ -58,17 +57,12 @@ export function PinField({ pin, city, onChange }: PinFieldProps) {
         </AppText>
       )}
       {editorMode && (
-        <BottomSheetModal hasList title={t('pinEditor.title')} onDismiss={() => setEditorMode(null)}>
-          <PinEditor
-            city={editorMode === 'locate' ? city : null}
-            initialPin={pin}
-            submitLabel={t('common.done')}
-            onSubmit={(newPin) => {
-              onChange(newPin);
-              setEditorMode(null);
-            }}
-          />
-        </BottomSheetModal>
+        <PinSheet
+          city={editorMode === 'locate' ? city : null}
+          initialPin={pin}
+          onSelect={onChange}
+          onDismiss={() => setEditorMode(null)}
+        />
       )}
     </View>
   );

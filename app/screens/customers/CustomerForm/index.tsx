@@ -21,20 +21,24 @@ function CustomerForm({ customer }: { customer?: CustomerDetail }) {
   const { requestConfirmation } = useFeedback();
   const [customerId] = useState(() => customer?.id ?? createUuid());
   const [saveCustomer] = useSaveCustomerMutation();
+  // The city at the time that the pin was set.
+  const [pinnedCity, setPinnedCity] = useState(customer?.city ?? '');
   const deletion = useCustomerDeletion(customer);
 
   /** Resolves with the navigation action that leaves the form. */
   async function saveAndCheckPin(edited: Customer) {
     await saveCustomer(edited).unwrap();
-    if (!customer || !isPinOutdated(customer, edited)) return StackActions.pop();
+    const isPinInOtherCity = edited.pin !== null && pinnedCity !== '' && !isSamePlaceName(pinnedCity, edited.city);
+    if (!isPinInOtherCity && !(customer && isPinOutdated(customer, edited))) return StackActions.pop();
     const shouldCheckPin = await requestConfirmation({
       title: t('customers.addressChanged.title'),
       message: t('customers.addressChanged.message'),
       confirmLabel: t('customers.addressChanged.check'),
       cancelLabel: t('customers.addressChanged.keep'),
     });
-    const shouldLocate = !isSamePlaceName(customer.city, edited.city);
-    return shouldCheckPin ? StackActions.replace('CustomerPin', { customerId, shouldLocate }) : StackActions.pop();
+    return shouldCheckPin
+      ? StackActions.replace('CustomerPin', { customerId, shouldLocate: isPinInOtherCity })
+      : StackActions.pop();
   }
 
   return (
@@ -57,7 +61,7 @@ function CustomerForm({ customer }: { customer?: CustomerDetail }) {
       onSaved={(action) => navigation.dispatch(action)}
       deletion={deletion}
     >
-      {({ control, watch }) => (
+      {({ control, getValues, watch }) => (
         <>
           <FormTextField control={control} name="businessName" kind="name" label={t('customers.businessName')} />
           <FormTextField control={control} name="contactName" kind="name" label={t('customers.contactName')} />
@@ -75,7 +79,16 @@ function CustomerForm({ customer }: { customer?: CustomerDetail }) {
           <Controller
             control={control}
             name="pin"
-            render={({ field }) => <PinField pin={field.value} city={watch('city').trim()} onChange={field.onChange} />}
+            render={({ field }) => (
+              <PinField
+                pin={field.value}
+                city={watch('city').trim()}
+                onChange={(pin) => {
+                  field.onChange(pin);
+                  setPinnedCity(getValues('city').trim());
+                }}
+              />
+            )}
           />
           <FormTextField control={control} name="phone" kind="phone" label={t('fields.phone')} />
           <FormTextField control={control} name="email" kind="email" label={t('fields.email')} />

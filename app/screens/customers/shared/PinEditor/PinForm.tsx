@@ -17,7 +17,7 @@ export interface PinFormProps {
   notice?: ReactNode;
   submitLabel: string;
   /** Called whenever the agent moves the pin or edits its coordinates. */
-  onEdit?(): void;
+  onEdit(): void;
   onSubmit(pin: CustomerPin): Promise<void> | void;
 }
 
@@ -38,7 +38,7 @@ export function PinForm({ initialPin, notice, submitLabel, onEdit, onSubmit }: P
   function changeInput(newPin: CustomerPin | null, newText: string) {
     setInput({ pin: newPin, text: newText });
     setIsErrorVisible(false);
-    onEdit?.();
+    onEdit();
   }
 
   function changeText(newText: string) {
@@ -61,9 +61,9 @@ export function PinForm({ initialPin, notice, submitLabel, onEdit, onSubmit }: P
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[LAYOUT.scrollContent, styles.content]}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[LAYOUT.scrollContent, styles.growing]}>
         {notice}
-        <View style={styles.mapArea}>
+        <View style={[styles.mapArea, PinMapView && styles.growing]}>
           <PinMap
             isInteractive
             pins={pin ? [convertToMapPin(pin, t('pinEditor.pin'))] : []}
@@ -95,4 +95,4 @@ export function PinForm({ initialPin, notice, submitLabel, onEdit, onSubmit }: P
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 }, mapArea: { flexGrow: 1, minHeight: 120 } });
+const styles = StyleSheet.create({ growing: { flexGrow: 1 }, mapArea: { minHeight: 120 } });
