@@ -21,6 +21,9 @@ test('round', async ({ app, capture }) => {
   await openDemoRounds(app);
   await app.pressButton(TODAYS_ROUND);
   await capture('rounds-detail');
+  await app.pressButton('Open the full map');
+  await capture('rounds-map');
+  await app.pressButton('Back');
   await app.pressButton('Shorten route');
   await capture('rounds-shortened');
   await app.pressButton('Options for Enoteca Tre Colli');
@@ -63,6 +66,13 @@ test('visit with an approximate pin, location denied and no Maps key', async ({ 
   await capture('rounds-visit');
   await app.pressButton('Use my position');
   await capture('rounds-visit-denied');
+});
+
+test('add to round', async ({ app, capture }) => {
+  await app.open({ isDemo: true });
+  await app.pressButton(/Alimentari Centrale/);
+  await app.pressButton(/Add to round/);
+  await capture('rounds-add-to');
 });
 
 test('errors', async ({ app, capture }) => {

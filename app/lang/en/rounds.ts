@@ -55,6 +55,7 @@ export const rounds = {
       total: '{{distance}} in a straight line',
       remaining: '{{distance}} left in a straight line',
       approximate: 'About {{distance}}',
+      openMap: 'Open the full map',
       shorten: 'Shorten route',
       saving: '{{distance}} shorter',
       alreadyShort: 'No shorter route was found.',

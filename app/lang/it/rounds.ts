@@ -57,6 +57,7 @@ export const rounds: typeof english = {
       total: '{{distance}} in linea d’aria',
       remaining: '{{distance}} rimanenti in linea d’aria',
       approximate: 'Circa {{distance}}',
+      openMap: 'Apri la mappa intera',
       shorten: 'Accorcia percorso',
       saving: '{{distance}} in meno',
       alreadyShort: 'Non è stato trovato un percorso più breve.',

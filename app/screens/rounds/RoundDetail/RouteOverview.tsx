@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { PillButton } from '@/components/PillButton';
-import { type MapPin, PinMap } from '@/components/PinMap';
+import { PinMap } from '@/components/PinMap';
+import { RoundButton } from '@/components/RoundButton';
 import { LAYOUT } from '@/config/layout';
 import { SPACING } from '@/config/theme';
 import { useAdapters } from '@/context/AdaptersContext';
@@ -12,7 +14,7 @@ import type { RoundStop } from '@/domain/round';
 import { measureRoute, shortenRoute } from '@/domain/roundRoute';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
-import { STOP_TONES } from './stopTones';
+import { buildStopPins } from '../shared/stopPins';
 
 const MAP_HEIGHT_RATIO = 0.25;
 
@@ -33,27 +35,23 @@ function buildScheduleKey(stops: RoundStop[]): string {
   return stops.map(({ id, plannedTime, status }) => `${id} ${plannedTime} ${status}`).join();
 }
 
-function buildPins(stops: RoundStop[]): MapPin[] {
-  return stops.flatMap(({ id, status, customer: { pin, businessName } }, index) =>
-    pin ? { id, lat: pin.lat, lon: pin.lon, label: businessName, number: index + 1, tone: STOP_TONES[status] } : []
-  );
-}
-
 interface RouteOverviewProps {
+  roundId: string;
   stops: RoundStop[];
   onSave(stops: RoundStop[]): Promise<boolean>;
 }
 
 /** The map, the length of the route, and "Shorten route" with its undo. */
-export function RouteOverview({ stops, onSave }: RouteOverviewProps) {
+export function RouteOverview({ roundId, stops, onSave }: RouteOverviewProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDistance } = useFormatter();
   const { showMessage } = useFeedback();
   const { PinMapView } = useAdapters();
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const [lastOptimization, setLastOptimization] = useState<Optimization | null>(null);
   const optimization = lastOptimization?.scheduleKey === buildScheduleKey(stops) ? lastOptimization : null;
-  const pins = buildPins(stops);
+  const pins = buildStopPins(stops);
   const plannedStopCount = stops.filter((stop) => stop.status === 'planned').length;
   const isInProgress = plannedStopCount > 0 && plannedStopCount < stops.length;
   const route = measureRoute(stops, plannedStopCount > 0 ? 'planned' : 'visited');
@@ -75,6 +73,17 @@ export function RouteOverview({ stops, onSave }: RouteOverviewProps) {
   return (
     <View style={styles.overview}>
       <PinMap pins={pins} hasRoute style={PinMapView ? { height: mapHeight } : styles.mapNotice} />
+      {PinMapView && (
+        <View style={styles.expandButton}>
+          <RoundButton
+            icon="arrow-expand"
+            label={t('rounds.route.openMap')}
+            iconSize={18}
+            background="background"
+            onPress={() => navigation.navigate('RoundMap', { roundId })}
+          />
+        </View>
+      )}
       {route.pointCount > 1 && (
         <View style={[LAYOUT.spreadRow, styles.summary]}>
           <View aria-live="polite" style={LAYOUT.shrink}>
@@ -108,6 +117,7 @@ export function RouteOverview({ stops, onSave }: RouteOverviewProps) {
 
 const styles = StyleSheet.create({
   overview: { gap: SPACING.gap, paddingBottom: SPACING.gap },
+  expandButton: { position: 'absolute', top: SPACING.gap, right: SPACING.gap },
   mapNotice: { minHeight: 96 },
   summary: { minHeight: 36, paddingLeft: 4 },
 });

@@ -6,7 +6,7 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { type CalendarDate, parseCalendarDate } from '@/domain/calendarDate';
 import type { RoundStop } from '@/domain/round';
 import { joinDefined } from '@/utils/joinDefined';
-import { STOP_TONES } from './stopTones';
+import { STOP_TONES } from '../shared/stopPins';
 
 /** The lines under a stop's name: its status, its address or last order, and the state of its pin. */
 export function StopDetails({ stop, today, isNext }: { stop: RoundStop; today: CalendarDate; isNext: boolean }) {

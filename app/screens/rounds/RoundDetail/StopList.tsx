@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-flatlist';
 import { LAYOUT } from '@/config/layout';
-import { SPACING } from '@/config/theme';
+import { SIZES, SPACING } from '@/config/theme';
 import { useFeedback } from '@/context/FeedbackContext';
 import type { RoundStop, RoundWithStops, StopStatus } from '@/domain/round';
 import { moveStop } from '@/domain/stopSchedule';
@@ -16,6 +16,9 @@ import { useStopMutations } from './useStopMutations';
 
 // The list's pan gesture cancels scrolling when it activates first, so at rest its threshold is above the touch slop.
 const ACTIVATION_DISTANCES = { resting: 20, dragging: 5 };
+
+/** Limits the pan gesture to the column of handles. The list keeps the offset of any other pan for the next drag. */
+const DRAG_AREA = { right: 0, width: SPACING.page + SIZES.touchTarget };
 
 export function StopList({ round: { id: roundId, stops } }: { round: RoundWithStops }) {
   const { t } = useTranslation();
@@ -51,11 +54,12 @@ export function StopList({ round: { id: roundId, stops } }: { round: RoundWithSt
         data={stops}
         keyExtractor={(stop) => stop.id}
         activationDistance={isDragging ? ACTIVATION_DISTANCES.dragging : ACTIVATION_DISTANCES.resting}
+        dragHitSlop={DRAG_AREA}
         windowSize={5}
         containerStyle={LAYOUT.fill}
         style={LAYOUT.fill}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<RouteOverview stops={stops} onSave={saveStops} />}
+        ListHeaderComponent={<RouteOverview roundId={roundId} stops={stops} onSave={saveStops} />}
         onDragBegin={() => setIsDragging(true)}
         onDragEnd={finishDrag}
         renderItem={({ item: stop, drag, isActive }) => (

@@ -12,9 +12,9 @@ import type { RoundStop, StopStatus } from '@/domain/round';
 import { parseTimeOfDay } from '@/domain/timeOfDay';
 import { useDirections } from '@/hooks/useDirections';
 import { useFormatter } from '@/hooks/useFormatter';
+import { STOP_TONES } from '../shared/stopPins';
 import { NextStopActions } from './NextStopActions';
 import { StopDetails } from './StopDetails';
-import { STOP_TONES } from './stopTones';
 
 interface StopRowProps {
   stop: RoundStop;

@@ -40,6 +40,12 @@ describe('map and navigation', () => {
     await expectStops(ORIGINAL_TITLES);
   });
 
+  test('the full map pans and zooms', async () => {
+    await openRound(STOPS);
+    await pressButton('Open the full map');
+    expect((await screen.findAllByTestId('pin-map')).at(-1)).toHaveProp('isInteractive', true);
+  });
+
   test('tapping a stop opens directions', async () => {
     const { urlOpener } = await openRound(STOPS);
     await pressButton(/09:00/);
@@ -126,6 +132,7 @@ describe('sequence', () => {
   test('a later change ends the undo of "Shorten route"', async () => {
     await openRound(STOPS);
     await pressButton('Shorten route');
+    await screen.findByText('5 km shorter');
     await chooseStopOption('A', 'Move down');
     await expectStops(['09:00 C', '10:00 A', '11:00 B']);
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
