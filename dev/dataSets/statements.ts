@@ -1,9 +1,9 @@
 import type { CalendarDate } from '@/domain/calendarDate';
 import { buildSeries, type SqlExpressions } from './sqlExpressions';
 
-export const IMAGE_PATH = 'media/00000000-0000-4000-8000-000000000001.png';
-export const THUMBNAIL_PATH = 'media/00000000-0000-4000-8000-000000000002.png';
-export const SIGNATURE_PATH = 'media/00000000-0000-4000-8000-000000000003.png';
+export const IMAGE_PATH = 'media/files/00000000-0000-4000-8000-000000000001.png';
+export const THUMBNAIL_PATH = 'media/files/00000000-0000-4000-8000-000000000002.png';
+export const SIGNATURE_PATH = 'media/files/00000000-0000-4000-8000-000000000003.png';
 
 const SUPPLIER_COUNT = 10;
 const LINES_PER_ORDER = 8;
