@@ -22,7 +22,7 @@ export const {
       // The range ends in the past, so signing an order cannot change the result. A restore invalidates every tag.
       providesTags: ['Settings'],
     }),
-    getStorageUsage: build.query<StorageUsage, void>({ query: () => getStorageUsage }),
+    getStorageUsage: build.query<StorageUsage, void>({ query: () => getStorageUsage, providesTags: ['Settings'] }),
     exportBackup: build.mutation<ExportedBackup, ProgressOptions>({ query: bindService(exportBackup) }),
     saveBackup: build.mutation<boolean, ExportedBackup>({
       query: bindService(saveBackup),
