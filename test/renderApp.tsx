@@ -20,7 +20,8 @@ export function runInteraction(interaction) {
 /** Waits for the control and presses it. With several matches, the topmost (last rendered) is pressed. */
 export async function pressButton(name, role = 'button') {
   const matches = await screen.findAllByRole(role, { name });
-  await runInteraction(() => fireEvent.press(matches.at(-1)));
+  // The handler is not awaited, because it may wait for the answer to a confirmation.
+  await runInteraction(() => void fireEvent.press(matches.at(-1)));
 }
 
 export async function openTab(name) {
