@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -10,6 +10,7 @@ import { LAYOUT } from '@/config/layout';
 import type { ProductListItem } from '@/domain/product';
 import type { Settings } from '@/domain/settings';
 import type { Supplier } from '@/domain/supplier';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useListCatalogInfiniteQuery } from '@/store/catalogApi';
 import { useSettings } from '@/store/settingsApi';
 import { CatalogChips, type ChipFilter } from './CatalogChips';
@@ -49,7 +50,7 @@ export function CatalogBrowser({
   const { width } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
   const [chipFilter, setChipFilter] = useState<ChipFilter>({});
-  const query = useDeferredValue(searchText);
+  const query = useDebouncedValue(searchText);
   const productsQuery = useListCatalogInfiniteQuery({ supplierId: supplier.id, ...chipFilter, query });
   // An exact count would scan the whole catalog on each keystroke, so only the loaded pages are counted.
   const loadedCount = productsQuery.data?.pages.reduce((count, page) => count + page.length, 0) ?? 0;
