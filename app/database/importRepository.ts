@@ -33,7 +33,7 @@ export async function selectStoredProducts(
   }));
 }
 
-export interface NewProduct {
+interface NewProduct {
   id: string;
   codeKey: string;
   fields: Omit<ProductFields, 'id' | 'supplierId'>;
@@ -63,6 +63,10 @@ export async function insertProducts(executor: SqlExecutor, supplierId: string, 
   );
 }
 
+// Joined on supplier_id and code_key directly, SQLite would scan the whole batch for each product of the supplier.
+const BATCH_JOIN = `FROM json_each(?)
+  WHERE products.rowid = (SELECT rowid FROM products WHERE supplier_id = ? AND code_key = value ->> 0)`;
+
 /** Changes only the fields that each row gives, and restores an archived product. */
 export async function updateProducts(executor: SqlExecutor, supplierId: string, rows: ProductRow[], now: Instant) {
   if (rows.length === 0) return;
@@ -79,15 +83,19 @@ export async function updateProducts(executor: SqlExecutor, supplierId: string, 
       values.packSize,
     ];
   });
-  // Joined on supplier_id and code_key directly, SQLite would scan the whole batch for each product of the supplier.
+  const params = [JSON.stringify(tuples), supplierId];
+  await executor.execute(
+    `UPDATE products SET unit_price_cents = value ->> 4, unit = coalesce(value ->> 5, unit),
+       vat_percent = coalesce(value ->> 6, vat_percent), pack_size = coalesce(value ->> 7, pack_size), updated_at = ?
+     ${BATCH_JOIN}`,
+    [now, ...params]
+  );
+  // Assigning an indexed column rewrites its index entries even when the value is the same, so these run separately.
   await executor.execute(
     `UPDATE products SET name = coalesce(value ->> 1, name), search_text = coalesce(value ->> 2, search_text),
-       category = coalesce(value ->> 3, category), unit_price_cents = value ->> 4, unit = coalesce(value ->> 5, unit),
-       vat_percent = coalesce(value ->> 6, vat_percent), pack_size = coalesce(value ->> 7, pack_size),
-       is_archived = 0, updated_at = ?
-     FROM json_each(?)
-     WHERE products.rowid = (SELECT rowid FROM products WHERE supplier_id = ? AND code_key = value ->> 0)`,
-    [now, JSON.stringify(tuples), supplierId]
+       category = coalesce(value ->> 3, category), is_archived = 0
+     ${BATCH_JOIN} AND (value ->> 1 IS NOT NULL OR category IS NOT coalesce(value ->> 3, category) OR is_archived = 1)`,
+    params
   );
 }
 

@@ -3,7 +3,7 @@ import { assertRowLimit, HEADER_SEARCH_ROW_COUNT, isFilled, type SourceRow } fro
 import { BATCH_SIZE, type Task } from './task';
 
 const DELIMITERS = [';', '\t', ',', '|'];
-const DELIMITER_LINE_PATTERN = /^"?sep=(.)/i;
+const DELIMITER_LINE_PATTERN = /^"?sep=([;\t,|:])/i;
 const MAX_RECORD_LINE_COUNT = 500;
 
 interface CsvRecord {
@@ -49,7 +49,7 @@ function areSeparateRows(lines: string[], cells: string[], delimiter: string): b
   const hasBareDelimiter = (cell: string) => cell.replaceAll(`${delimiter} `, '').includes(delimiter);
   return (
     lines.length > 1 &&
-    lines.every((line) => line === '' || line.split(delimiter).length === cells.length) &&
+    [lines[0], lines[lines.length - 1]].every((line) => line.split(delimiter).length >= cells.length) &&
     cells.some((cell) => cell.includes('\n') && hasBareDelimiter(cell))
   );
 }
@@ -85,11 +85,18 @@ function parseBatch(lines: string[], startIndex: number, delimiter: string): Csv
   return records;
 }
 
+/** Turns `A1, "Oil, extra"` into valid CSV, where a cell is quoted only if the quotation mark is its first character. */
+function trimQuotedCells(lines: string[], delimiter: string): string[] {
+  const quotedCellPattern = new RegExp(`(^|[${delimiter}]) *("(?:[^"]|"")*")(?= *(?:[${delimiter}]|$))`, 'g');
+  return lines.map((line) => (line.includes(' "') ? line.replace(quotedCellPattern, '$1$2') : line));
+}
+
 export async function parseCsv(text: string, countKnownHeaders: (cells: string[]) => number, task: Task) {
-  const lines = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n');
-  const declaredDelimiter = DELIMITER_LINE_PATTERN.exec(lines[0])?.[1];
-  if (declaredDelimiter) lines.shift();
-  const delimiter = declaredDelimiter ?? chooseDelimiter(lines, countKnownHeaders);
+  const rawLines = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n');
+  const declaredDelimiter = DELIMITER_LINE_PATTERN.exec(rawLines[0])?.[1];
+  if (declaredDelimiter) rawLines.shift();
+  const delimiter = declaredDelimiter ?? chooseDelimiter(rawLines, countKnownHeaders);
+  const lines = text.includes(' "') ? trimQuotedCells(rawLines, delimiter) : rawLines;
 
   const rows: SourceRow[] = [];
   let rowNumber = 0;

@@ -84,7 +84,7 @@ function readCustomerRow(row: SourceRow, table: Table<CustomerField>): CustomerR
   const businessName = getLine('businessName');
   const syntaxError = findSyntaxError(row, table);
   if (syntaxError || !businessName) {
-    const label = businessName ?? getLine('contactName') ?? getLine('city') ?? '';
+    const label = businessName ?? getLine('contactName') ?? '';
     return createSkippedRow(rowNumber, label, syntaxError ?? { reason: 'missingName' });
   }
   const pin = readPin(row, table);

@@ -3,7 +3,7 @@ import { getCellNumber, getCellText, type SourceRow } from './sourceRow';
 export type DecimalSeparator = '.' | ',';
 
 /** An exact non-negative decimal. `fractionDigits` has no trailing zeros. */
-export interface DecimalDigits {
+interface DecimalDigits {
   integerDigits: string;
   fractionDigits: string;
 }

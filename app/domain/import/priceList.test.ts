@@ -271,6 +271,15 @@ describe('quotation marks and field counts', () => {
     });
   });
 
+  test('does not consume a section heading and the rows around it', async () => {
+    const content = 'code;name;price\nA1;"Linda;2,95\nA2;Oil;3\nSCREENS\nA3;Monitor 24";99';
+    expect(await readField('code', content)).toEqual(['A2', 'A3']);
+  });
+
+  test('reads a quoted cell that follows a space', async () => {
+    expect(await readField('name', 'code, name, price\nA1, "Oil, ""extra"", 1 l", 3')).toEqual(['Oil, "extra", 1 l']);
+  });
+
   test('joins the lines of a multi-line name', async () => {
     expect(await readField('name', 'code,name,price\nA1,"Oil, new\nharvest, 1 l",3')).toEqual([
       'Oil, new harvest, 1 l',

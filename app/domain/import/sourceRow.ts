@@ -11,7 +11,7 @@ export interface SourceRow {
   hasUnclosedQuote?: boolean;
 }
 
-export const MAX_ROW_COUNT = 200_000;
+const MAX_ROW_COUNT = 200_000;
 
 /** The header is one of this many leading rows. */
 export const HEADER_SEARCH_ROW_COUNT = 50;

@@ -106,7 +106,7 @@ export const imports = {
       previousPrice: 'was {{price}}',
       fractionalPrices_one: '{{count, number}} price has more than two decimals.',
       fractionalPrices_other: '{{count, number}} prices have more than two decimals.',
-      round: 'Round to cents',
+      round: 'Round',
       rounded: 'Prices are rounded to cents.',
       vatCodes_one: '{{count, number}} VAT code has no rate.',
       vatCodes_other: '{{count, number}} VAT codes have no rate.',

@@ -108,7 +108,7 @@ export const imports: typeof english = {
       previousPrice: 'prima {{price}}',
       fractionalPrices_one: '{{count, number}} prezzo ha più di due decimali.',
       fractionalPrices_other: '{{count, number}} prezzi hanno più di due decimali.',
-      round: 'Arrotonda ai centesimi',
+      round: 'Arrotonda',
       rounded: 'I prezzi sono arrotondati ai centesimi.',
       vatCodes_one: '{{count, number}} codice IVA non ha un’aliquota.',
       vatCodes_other: '{{count, number}} codici IVA non hanno un’aliquota.',

@@ -74,7 +74,7 @@ describe('price list', () => {
 
   test('rounds prices on request', async () => {
     await chooseFile('code;price\nA1;0.195');
-    await pressButton('Round to cents');
+    await pressButton('Round');
     await submitImport('Import 1 product');
     expect(await listProducts()).toMatchObject([{ cents: 20 }]);
   });

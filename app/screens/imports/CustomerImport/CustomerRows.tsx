@@ -29,7 +29,7 @@ function CustomerPreviewRow({ row }: { row: CustomerRow }) {
       rowNumber={row.rowNumber}
       status={row.status}
       title={customer.businessName}
-      detail={joinDefined([formatCustomerAddress(customer), t(`imports.customers.${classifyPin(customer.pin)}`)])}
+      detail={joinDefined([formatCustomerAddress(customer), t(`imports.customers.${classifyPin(customer.pin)}`)], '\n')}
       note={joinDefined([duplicateNote, emailNote], '\n')}
     />
   );
