@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { ImageThumbnail } from '@/components/ImageThumbnail';
 import { Touchable } from '@/components/Touchable';
 import { LAYOUT } from '@/config/layout';
 import { FIXED_COLORS, RADII, SPACING } from '@/config/theme';
 import { type Attachment, formatDuration } from '@/domain/event';
+import { useMediaUri } from '@/hooks/useMediaUri';
+
+function PhotoTile({ mediaPath, size }: { mediaPath: string; size: number }) {
+  const uri = useMediaUri(mediaPath) ?? undefined;
+  return <Image source={{ uri }} resizeMode="cover" style={[styles.photoTile, { width: size, height: size }]} />;
+}
 
 function VideoTile({ durationSec, size }: { durationSec: number | null; size: number }) {
   return (
@@ -50,7 +55,7 @@ export function AttachmentGrid({ attachments, tileSize, onRemove }: AttachmentGr
               {isVideo ? (
                 <VideoTile durationSec={attachment.durationSec} size={tileSize} />
               ) : (
-                <ImageThumbnail mediaPath={attachment.thumbnailPath} size={tileSize} />
+                <PhotoTile mediaPath={attachment.thumbnailPath ?? attachment.path} size={tileSize} />
               )}
             </Touchable>
             {onRemove && (
@@ -72,6 +77,7 @@ export function AttachmentGrid({ attachments, tileSize, onRemove }: AttachmentGr
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  photoTile: { borderRadius: RADII.field },
   videoTile: { borderRadius: RADII.field, backgroundColor: FIXED_COLORS.ink },
   onMedia: { color: FIXED_COLORS.onMedia },
   removeButton: {

@@ -1,4 +1,5 @@
 import notifee, { AlarmType, AndroidNotificationSetting, EventType, TriggerType } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import { notificationScheduler, registerBackgroundNotificationHandler } from './notificationScheduler';
 
 // The library's own mock is an ES module that Jest does not transform.
@@ -42,6 +43,17 @@ test('schedules a pressable notification that carries the event id, on a channel
     data: { eventId: 'e1' },
     android: { channelId: channel.id, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
   });
+});
+
+test.each([
+  ['android', 'R&amp;B &lt;new&gt;'],
+  ['ios', 'R&B <new>'],
+])("keeps the user's text literal on %s", async (platformName, expectedText) => {
+  jest.replaceProperty(Platform, 'OS', platformName);
+
+  const { notification } = await scheduleNotification({ title: 'R&B <new>', body: 'R&B <new>' });
+
+  expect(notification).toMatchObject({ title: expectedText, body: expectedText });
 });
 
 test('uses an exact alarm at the delivery time', async () => {

@@ -6,6 +6,8 @@ import notifee, {
   EventType,
   TriggerType,
 } from '@notifee/react-native';
+import escapeHtml from 'escape-html';
+import { Platform } from 'react-native';
 import type { LocalNotification, NotificationListeners, NotificationScheduler } from '@/platform/device';
 
 const CHANNEL_ID = 'reminders';
@@ -37,12 +39,17 @@ async function canScheduleExactly(): Promise<boolean> {
   return (await notifee.getNotificationSettings()).android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
+/** On Android, Notifee parses the title and the body as HTML. */
+function encodeText(text: string): string {
+  return Platform.OS === 'android' ? escapeHtml(text) : text;
+}
+
 function createTriggerNotification({ id, title, body, deliveryTime }: LocalNotification, alarmType: AlarmType) {
   return notifee.createTriggerNotification(
     {
       id,
-      title,
-      body,
+      title: encodeText(title),
+      body: encodeText(body),
       data: { eventId: id },
       // Without `pressAction`, a press does not open the app.
       android: { channelId: CHANNEL_ID, smallIcon: 'ic_notification', pressAction: { id: 'default' } },

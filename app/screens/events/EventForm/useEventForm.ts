@@ -20,7 +20,7 @@ export function useEventForm(initialValues: EventDraft, isRestored: boolean) {
 
   const { form, submitForm } = useSchemaForm(eventSchema, initialValues, async (event) => {
     await saveEvent(event).unwrap();
-    await closeForm();
+    closeForm();
   });
   const draft = useEventDraft(form);
   const recording = useAudioRecording((media) => draft.attachMedia([media]));
@@ -33,8 +33,8 @@ export function useEventForm(initialValues: EventDraft, isRestored: boolean) {
   });
   useEffect(() => navigation.addListener('beforeRemove', () => closeUnchangedDraft()), [navigation]);
 
-  async function closeForm() {
-    await draft.closeDraft();
+  function closeForm() {
+    draft.closeDraft();
     liftDiscardGuard();
     navigation.goBack();
   }
@@ -54,7 +54,7 @@ export function useEventForm(initialValues: EventDraft, isRestored: boolean) {
     });
     if (!isConfirmed) return;
     await deleteEvent(form.getValues('id')).unwrap();
-    await closeForm();
+    closeForm();
   });
 
   return { form, draft, recording, isBusy: isSaving || draft.isAttaching, saveForm, confirmAndDelete };
