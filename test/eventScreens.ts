@@ -38,9 +38,3 @@ export function advanceMinutes({ clock, notificationScheduler }, minuteCount) {
     notificationScheduler.deliverDueNotifications();
   });
 }
-
-/** Unlike `pressButton`, does not wait for the handler, which is pending while a dialog or the camera is open. */
-export async function pressDialogTrigger(name) {
-  const matches = await screen.findAllByRole('button', { name });
-  await runInteraction(() => void fireEvent.press(matches.at(-1)));
-}

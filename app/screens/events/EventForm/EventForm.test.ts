@@ -3,13 +3,8 @@ import { insertCustomer } from '../../../../test/builders/customers';
 import { getInstantInMinutes, insertEvent } from '../../../../test/builders/events';
 import { changeAppState } from '../../../../test/changeAppState';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
-import {
-  chooseDateTime,
-  openNewEventForm,
-  openReminders,
-  openTimeline,
-  pressDialogTrigger,
-} from '../../../../test/eventScreens';
+import { chooseDateTime, openNewEventForm, openReminders, openTimeline } from '../../../../test/eventScreens';
+import { pressDialogTrigger } from '../../../../test/pressDialogTrigger';
 import { fillField, pressButton, waitUntilHidden } from '../../../../test/renderApp';
 
 let dependencies;

@@ -4,7 +4,8 @@ import { AppError } from '@/domain/errors';
 import { insertCustomer } from '../../../../test/builders/customers';
 import { changeAppState } from '../../../../test/changeAppState';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
-import { openNewEventForm, recordAudio, pressDialogTrigger } from '../../../../test/eventScreens';
+import { openNewEventForm, recordAudio } from '../../../../test/eventScreens';
+import { pressDialogTrigger } from '../../../../test/pressDialogTrigger';
 import { fillField, pressButton, runInteraction, waitUntilHidden } from '../../../../test/renderApp';
 
 let dependencies;

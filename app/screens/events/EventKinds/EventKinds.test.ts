@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { saveEventKind } from '@/services/eventKinds';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
-import { pressDialogTrigger } from '../../../../test/eventScreens';
+import { pressDialogTrigger } from '../../../../test/pressDialogTrigger';
 import { fillField, openTab, pressButton, renderApp, waitUntilHidden } from '../../../../test/renderApp';
 
 beforeEach(async () => {

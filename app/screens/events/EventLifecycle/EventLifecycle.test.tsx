@@ -5,7 +5,8 @@ import { deleteEvent, saveEventDraft } from '@/services/events';
 import { getInstantInMinutes, insertEvent } from '../../../../test/builders/events';
 import { changeAppState } from '../../../../test/changeAppState';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
-import { advanceMinutes, openNewEventForm, recordAudio, pressDialogTrigger } from '../../../../test/eventScreens';
+import { advanceMinutes, openNewEventForm, recordAudio } from '../../../../test/eventScreens';
+import { pressDialogTrigger } from '../../../../test/pressDialogTrigger';
 import { fillField, pressButton, renderApp, runInteraction, waitUntilHidden } from '../../../../test/renderApp';
 
 let dependencies;
