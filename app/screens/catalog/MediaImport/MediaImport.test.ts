@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { insertProduct, readProductMedia } from '../../../../test/builders/products';
 import { insertSupplier } from '../../../../test/builders/suppliers';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
@@ -10,11 +10,11 @@ let productId;
 beforeEach(async () => {
   dependencies = await createTestDependencies();
   productId = await insertProduct(dependencies, await insertSupplier(dependencies), { code: 'OL' });
+  await renderApp(dependencies);
   dependencies.documentPicker.nextSelection = ['OL.jpg', 'OL_2.jpg', 'XX.jpg'].map((name) => ({
     name,
     path: dependencies.fileStorage.addTemporaryFile(name),
   }));
-  await renderApp(dependencies);
   await openTab('Catalog');
   await pressButton('Import');
   await pressButton('Photos and sheets');
@@ -37,9 +37,8 @@ test.each(['Cancel', 'Close'])('%s stops the import after the current file', asy
   let resumeResizing;
   const resumed = new Promise((resolve) => (resumeResizing = resolve));
   dependencies.imageResizer.resizeImage = (...args) => resumed.then(() => resizeImage(...args));
-  const importButton = await screen.findByRole('button', { name: 'Import 2 files' });
 
-  await runInteraction(() => void fireEvent.press(importButton));
+  await pressButton('Import 2 files');
   await pressButton(buttonName);
   await runInteraction(resumeResizing);
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { selectProductByCode } from '@/database/productRepository';
 import { getProductDetails } from '@/services/products';
 import { insertOrder } from '../../../../test/builders/orders';
@@ -44,12 +44,6 @@ async function fillNewForm() {
   await fillField('Unit price', '3');
 }
 
-/** Unlike `pressButton`, does not wait for an action that needs a further step of the test to finish. */
-async function startButtonAction(name) {
-  const button = await screen.findByRole('button', { name });
-  await runInteraction(() => void fireEvent.press(button));
-}
-
 async function saveForm() {
   await pressButton('Save');
   await waitUntilHidden('Save');
@@ -85,7 +79,7 @@ test('includes the photos that are still being resized when Save is pressed', as
   dependencies.imageResizer.resizeImage = (...args) => resumed.then(() => resizeImage(...args));
   await openStoredForm();
   await addImages('Choose from library', ['d', 'e']);
-  await startButtonAction('Save');
+  await pressButton('Save');
   await runInteraction(resumeResizing);
   await waitUntilHidden('Save');
   expect((await readProductMedia(dependencies, productId)).images).toEqual(['a', 'b', 'c', 'd', 'e']);
@@ -170,7 +164,7 @@ test('fills the category from a suggestion', async () => {
 
 test('returns to the catalog after deleting the product', async () => {
   await openStoredForm();
-  await startButtonAction('Delete product');
+  await pressButton('Delete product');
   await pressButton('Delete');
   expect(await screen.findByRole('heading', { name: 'No products yet' })).toBeOnTheScreen();
 });
@@ -178,7 +172,7 @@ test('returns to the catalog after deleting the product', async () => {
 test('says that orders keep an ordered product, and archives it', async () => {
   await insertOrder(dependencies, { supplierId, lines: [{ productId }] });
   await openStoredForm();
-  await startButtonAction('Delete product');
+  await pressButton('Delete product');
   expect(await screen.findByText(/Your orders and analyses still show it/)).toBeOnTheScreen();
   await pressButton('Delete');
   expect((await getProductDetails(dependencies, productId)).isArchived).toBe(true);
