@@ -1,12 +1,14 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '@/App';
 import { selectSuppliers } from '@/database/supplierRepository';
+import { i18n } from '@/lang';
 import type { PlatformAdapters } from '@/platform';
 import { createDependencies, type Dependencies } from '@/services/dependencies';
 import { createPreviewAdapters } from './adapters';
 import { startFileWorker } from './adapters/storage/fileWorker';
 import { insertDataSet } from './dataSets';
 import { insertDemoData } from './demo';
+import { insertExtremeData } from './demo/extremes';
 import { simulator } from './simulator';
 
 type DataInserter = (dependencies: Dependencies) => Promise<void>;
@@ -17,6 +19,7 @@ const seed = Number(searchParams.get('seed') ?? 1);
 /** A query parameter with one of these names opens a separate install with that data. */
 const DATA_INSERTERS: Record<string, DataInserter> = {
   demo: insertDemoData,
+  extremes: insertExtremeData,
   usual: (dependencies) => insertDataSet(dependencies, 'usual', seed),
   large: (dependencies) => insertDataSet(dependencies, 'large', seed),
 };
@@ -32,7 +35,7 @@ async function startPreview(rootElement: HTMLElement): Promise<void> {
   await startFileWorker();
   const adapters = createPreviewAdapters(installName ?? 'default');
   if (installName) await fillEmptyInstall(adapters, DATA_INSERTERS[installName]);
-  window.simulator = simulator;
+  Object.assign(window, { simulator, i18n });
   createRoot(rootElement).render(<App adapters={adapters} />);
 }
 

@@ -1,50 +1,61 @@
 import { test as appTest } from './app';
+import { waitUntilStable } from './waitUntilStable';
+
+const DEFAULT_VARIANT = { width: 390, height: 844, colorScheme: 'light', language: 'en', textScale: 1 };
 
 const VARIANTS = {
-  'light-390': { width: 390, height: 844, colorScheme: 'light' },
-  'dark-390': { width: 390, height: 844, colorScheme: 'dark' },
-  'light-320': { width: 320, height: 640, colorScheme: 'light' },
-  'light-1024': { width: 1024, height: 768, colorScheme: 'light' },
+  'light-390': DEFAULT_VARIANT,
+  'dark-390': { ...DEFAULT_VARIANT, colorScheme: 'dark' },
+  'light-320': { ...DEFAULT_VARIANT, width: 320, height: 640 },
+  'light-1024': { ...DEFAULT_VARIANT, width: 1024, height: 768 },
+  'italian-large-text': { ...DEFAULT_VARIANT, language: 'it', textScale: 1.3 },
 };
-
-const DEFAULT_VARIANT = 'light-390';
 
 const variantNames = process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
 
-/** Resolves when the page has rendered the same markup, with every image loaded, for several consecutive frames. */
-function waitUntilStable(page) {
-  return page.evaluate(async () => {
-    const { document } = globalThis;
-    const deadline = Date.now() + 3000;
-    await document.fonts.ready;
-    let previousMarkup = '';
-    let stableFrameCount = 0;
-    while (stableFrameCount < 12 && Date.now() < deadline) {
-      await new Promise(requestAnimationFrame);
-      const markup = document.body.innerHTML;
-      const isLoaded = Array.from(document.images).every((image) => image.complete);
-      stableFrameCount = markup === previousMarkup && isLoaded ? stableFrameCount + 1 : 0;
-      previousMarkup = markup;
-    }
-  });
+/** A browser has no system text size, so this scales each font size and line height of the page's style sheets. */
+function applyTextScale(textScale) {
+  const { document } = globalThis;
+  document.getElementById('text-scale')?.remove();
+  const rules = Array.from(document.styleSheets).flatMap((sheet) => Array.from(sheet.cssRules));
+  const scaledRules = rules.flatMap(({ selectorText, style }) =>
+    ['font-size', 'line-height']
+      .filter((property) => style?.getPropertyValue(property).endsWith('px'))
+      // The tab labels do not follow the system text size.
+      .map(
+        (property) =>
+          `${selectorText}:not([role=tablist] *) { ${property}: calc(${style.getPropertyValue(property)} * ${textScale}) }`
+      )
+  );
+  if (textScale !== 1) {
+    document.head.append(
+      Object.assign(document.createElement('style'), { id: 'text-scale', textContent: scaledRules.join('') })
+    );
+  }
 }
 
 /** Adds `capture(name)`, which saves the current screen in each variant as build/screenshots/VARIANT/NAME.png. */
 export const test = appTest.extend({
   async capture({ page }, runTest) {
-    async function applyVariant(variantName) {
-      const { colorScheme, ...viewport } = VARIANTS[variantName];
-      await page.setViewportSize(viewport);
+    let currentVariant = DEFAULT_VARIANT;
+
+    async function applyVariant(variant) {
+      const { width, height, colorScheme, language, textScale } = variant;
+      await page.setViewportSize({ width, height });
       await page.emulateMedia({ colorScheme });
+      if (language !== currentVariant.language)
+        await page.evaluate((code) => void globalThis.i18n.changeLanguage(code), language);
+      await page.evaluate(applyTextScale, textScale);
       await waitUntilStable(page);
+      currentVariant = variant;
     }
 
     await runTest(async (name) => {
       for (const variantName of variantNames) {
-        await applyVariant(variantName);
+        await applyVariant(VARIANTS[variantName]);
         await page.screenshot({ path: `build/screenshots/${variantName}/${name}.png` });
       }
-      if (variantNames.at(-1) !== DEFAULT_VARIANT) await applyVariant(DEFAULT_VARIANT);
+      if (currentVariant !== DEFAULT_VARIANT) await applyVariant(DEFAULT_VARIANT);
     });
   },
 });
