@@ -66,6 +66,12 @@ describe('free goods', () => {
     });
   });
 
+  test('state the catalog price', async () => {
+    await saveLine({ isFreeGoods: true, unitPriceCents: 850 });
+
+    expect((await getOrder()).lines).toMatchObject([{ unitPriceCents: 1000 }]);
+  });
+
   test('follow their paid line', async () => {
     await saveLine({});
     const otherProductId = await insertProduct(dependencies, header.supplierId);

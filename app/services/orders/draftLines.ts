@@ -51,7 +51,13 @@ export interface StepResult {
   line: OrderLine | null;
 }
 
-const FREE_GOODS_FIELDS = { isFreeGoods: true, discountPercent: 100, additionalDiscountPercents: [] };
+// Free goods state the catalog price, whatever the paid line's is.
+const FREE_GOODS_FIELDS = {
+  isFreeGoods: true,
+  unitPriceCents: undefined,
+  discountPercent: 100,
+  additionalDiscountPercents: [],
+};
 
 function assertValidLine(line: OrderLineFields): void {
   if (!orderLineSchema.isValidSync(line)) {
