@@ -31,6 +31,11 @@ const PHONE_ONLY_PACKAGES = [
 function restrictImports(files, extraPatterns = []) {
   const patterns = [
     { regex: '^(\\.\\./)+(dev|test|e2e|bench)/', message: 'app/ must not import development code.' },
+    {
+      group: ['react'],
+      importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+      message: 'FlashList crashes after an interrupted render; use useDebouncedValue.',
+    },
     ...extraPatterns,
   ];
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };

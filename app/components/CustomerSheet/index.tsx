@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
@@ -11,12 +11,13 @@ import { PagedList } from '@/components/PagedList';
 import { SearchField } from '@/components/SearchField';
 import { LAYOUT } from '@/config/layout';
 import type { Customer } from '@/domain/customer';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useListCustomersInfiniteQuery } from '@/store/customerApi';
 
 function CustomerChoices({ onSelect }: { onSelect(customer: Customer): void }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText);
+  const query = useDebouncedValue(searchText);
   const customersQuery = useListCustomersInfiniteQuery(query);
   return (
     <>

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
@@ -11,6 +11,7 @@ import { CardList, PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { SearchField } from '@/components/SearchField';
 import { LAYOUT } from '@/config/layout';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useListAnalysisCategoriesQuery, useListOrderedProductsInfiniteQuery } from '@/store/analysisApi';
 import type { CriteriaProps } from './criteria';
 
@@ -81,7 +82,7 @@ function ProductChoices({ criteria, onChange }: CriteriaProps) {
   const [searchText, setSearchText] = useState('');
   const productsQuery = useListOrderedProductsInfiniteQuery({
     supplierId: criteria.supplierId,
-    query: useDeferredValue(searchText),
+    query: useDebouncedValue(searchText),
   });
   return (
     <>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyListView, NoMatchView } from '@/components/EmptyListView';
@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TitleBar } from '@/components/TitleBar';
 import { LAYOUT } from '@/config/layout';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePosition } from '@/hooks/usePosition';
 import { useToday } from '@/hooks/useToday';
 import { useListCustomersInfiniteQuery, useListNearestCustomersInfiniteQuery } from '@/store/customerApi';
@@ -26,7 +27,7 @@ export function CustomerListScreen() {
   const { status: positionStatus, position, requestPosition } = usePosition();
   const [sortKey, setSortKey] = useState<'name' | 'distance'>('name');
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText);
+  const query = useDebouncedValue(searchText);
   // Without a position the list stays in name order.
   const origin = sortKey === 'distance' ? position : null;
   const byNameQuery = useListCustomersInfiniteQuery(origin ? skipToken : query);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionFooter } from '@/components/ActionFooter';
@@ -18,6 +18,7 @@ import { useFeedback } from '@/context/FeedbackContext';
 import type { Customer } from '@/domain/customer';
 import { MAX_STOP_COUNT, type RoundWithStops } from '@/domain/round';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { ScreenProps } from '@/navigation/types';
 import { useListCustomersInfiniteQuery } from '@/store/customerApi';
@@ -29,7 +30,7 @@ function CustomerPicker({ round }: { round: RoundWithStops }) {
   const navigation = useNavigation();
   const { showMessage } = useFeedback();
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText);
+  const query = useDebouncedValue(searchText);
   const customersQuery = useListCustomersInfiniteQuery(query);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const liftDiscardGuard = useDiscardGuard(selectedIds.length > 0);
