@@ -1,28 +1,22 @@
-import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import {
+  buildBundle,
+  compileBytecode,
+  MAX_BYTECODE_BYTES,
+  OUTPUT_DIRECTORY,
+  type Platform,
+  PLATFORMS,
+  runReactNative,
+} from './nativeBuild';
 
 // Checks what can be checked of the phone builds without a platform SDK.
 
-const OUTPUT_DIRECTORY = 'build/native';
-const MAX_BYTECODE_BYTES = 8_000_000;
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'e2e', 'bench'];
-const HERMESC_PATHS: Record<string, string> = {
-  linux: 'linux64-bin/hermesc',
-  darwin: 'osx-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
-
-type Platform = 'android' | 'ios';
 
 interface AutolinkingConfig {
   dependencies: Record<string, { platforms: Record<Platform, unknown> }>;
   project: Record<Platform, unknown>;
-}
-
-function runReactNative(args: string[]): string {
-  const cliPath = require.resolve('react-native/cli.js');
-  return execFileSync(process.execPath, [cliPath, ...args], { encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
 }
 
 function checkAutolinking(platform: Platform, { dependencies, project }: AutolinkingConfig): void {
@@ -45,22 +39,7 @@ function checkCodegen(platform: Platform): void {
 }
 
 function checkBundle(platform: Platform): string {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle.js`);
-  const sourceMapPath = `${bundlePath}.map`;
-  const outputArgs = ['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath];
-  runReactNative([
-    'bundle',
-    '--platform',
-    platform,
-    '--dev',
-    'false',
-    '--minify',
-    'false',
-    '--entry-file',
-    'index.js',
-    ...outputArgs,
-  ]);
-
+  const { bundlePath, sourceMapPath } = buildBundle(platform);
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   const developmentSources = sources
     .map((source) => path.relative('.', source))
@@ -73,13 +52,7 @@ function checkBundle(platform: Platform): string {
 }
 
 function checkBytecode(platform: Platform, bundlePath: string): void {
-  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-  const hermescPath = path.join('node_modules/hermes-compiler/hermesc', HERMESC_PATHS[process.platform]);
-  // These are the flags of a release build, which moves the debug information into a source map.
-  execFileSync(hermescPath, ['-emit-binary', '-O', '-output-source-map', '-w', '-out', bytecodePath, bundlePath], {
-    stdio: 'inherit',
-  });
-  const sizeBytes = statSync(bytecodePath).size;
+  const sizeBytes = compileBytecode(platform, bundlePath);
   if (sizeBytes > MAX_BYTECODE_BYTES) {
     throw new Error(
       `Bytecode for platform=${platform} has sizeBytes=${sizeBytes}, expected at most ${MAX_BYTECODE_BYTES}`
@@ -91,7 +64,7 @@ function checkBytecode(platform: Platform, bundlePath: string): void {
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 const autolinkingConfig: AutolinkingConfig = JSON.parse(runReactNative(['config']));
-for (const platform of ['android', 'ios'] as const) {
+for (const platform of PLATFORMS) {
   checkAutolinking(platform, autolinkingConfig);
   checkCodegen(platform);
   checkBytecode(platform, checkBundle(platform));
