@@ -1,26 +1,37 @@
-import { useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useLayoutEffect, useRef, useState } from 'react';
 import { useFeedback } from '@/context/FeedbackContext';
 
-/** Wraps a button's handler: ignores calls while one is running, and shows the error of one that fails. */
+/**
+ * Wraps a button's handler so that repeated taps act once, and shows the error of a call that fails. A call is ignored
+ * until the outcome of the previous one has rendered, and while the screen is unfocused: a screen that slides away
+ * still receives taps.
+ */
 export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
   const { showError } = useFeedback();
+  const navigation = useContext(NavigationContext);
   // State alone would admit a second tap that arrives before the next render.
-  const isRunningRef = useRef(false);
-  const [isRunning, setIsRunning] = useState(false);
+  const isLockedRef = useRef(false);
+  // An object, so that each finished call renders, even when React batches its start and its end.
+  const [status, setStatus] = useState({ isRunning: false });
+
+  // An action that unmounts its component stays locked, because this effect does not run again.
+  useLayoutEffect(() => {
+    if (!status.isRunning) isLockedRef.current = false;
+  }, [status]);
 
   async function runAction(...args: Args): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setIsRunning(true);
+    if (isLockedRef.current || navigation?.isFocused() === false) return;
+    isLockedRef.current = true;
+    setStatus({ isRunning: true });
     try {
       await action(...args);
     } catch (error) {
       showError(error);
     } finally {
-      isRunningRef.current = false;
-      setIsRunning(false);
+      setStatus({ isRunning: false });
     }
   }
 
-  return [runAction, isRunning] as const;
+  return [runAction, status.isRunning] as const;
 }

@@ -58,3 +58,20 @@ test('closes when the user confirms the discard', async () => {
 
   expect(await screen.findByText('No catalogs yet')).toBeOnTheScreen();
 });
+
+test('keeps the screen beneath it open when it is closed during a save', async () => {
+  await fillField('Name', 'Frantoio Valverde');
+  await pressButton('Save');
+  await openTab('Settings');
+  await pressButton(/Suppliers/);
+  await pressButton(/Frantoio Valverde/);
+  const saveButton = await screen.findByRole('button', { name: 'Save' });
+  const closeButton = screen.getByRole('button', { name: 'Close' });
+
+  await runInteraction(() => {
+    fireEvent.press(saveButton);
+    fireEvent.press(closeButton);
+  });
+
+  expect(screen.getByRole('heading', { name: 'Suppliers' })).toBeOnTheScreen();
+});

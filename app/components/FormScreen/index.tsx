@@ -47,17 +47,18 @@ export function FormScreen<Schema extends AnyObjectSchema, Values extends FieldV
   const navigation = useNavigation();
   const { form, submitForm, isSubmitting } = useSchemaForm(schema, defaultValues, async (output) => {
     const result = await onSubmit(output);
-    liftDiscardGuard();
-    if (onSaved) onSaved(result);
-    else navigation.goBack();
+    leaveScreen(onSaved && (() => onSaved(result)));
   });
   const liftDiscardGuard = useDiscardGuard(form.formState.isDirty);
   const [deleteRecord] = useAsyncAction(async () => {
-    if (!(await deletion?.onDelete())) return;
-    liftDiscardGuard();
-    if (deletion?.onDeleted) deletion.onDeleted();
-    else navigation.goBack();
+    if (await deletion?.onDelete()) leaveScreen(deletion?.onDeleted);
   });
+
+  function leaveScreen(navigate = () => navigation.goBack()): void {
+    liftDiscardGuard();
+    // If the agent closed the form during the write, going back would close the screen beneath it.
+    if (navigation.isFocused()) navigate();
+  }
 
   return (
     <Screen>
