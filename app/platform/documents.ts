@@ -49,7 +49,13 @@ export interface PdfDocumentProps {
   onError(): void;
 }
 
+export interface SystemAppearance {
+  /** Sets the theme of what the system draws for the app, such as date dialogs and the keyboard. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
+}
+
 export interface DocumentAdapters {
+  systemAppearance: SystemAppearance;
   documentPicker: DocumentPicker;
   pdfGenerator: PdfGenerator;
   documentSharer: DocumentSharer;

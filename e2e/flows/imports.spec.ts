@@ -20,6 +20,7 @@ test('updates a catalog from a price list and archives the products that it lack
 
   await app.pressButton('Import 5 products');
   await app.pressButton('Archive 7 products');
+  await app.pressButton('Archive');
   await expect(app.getButton(/Frantoio Valverde.*5 products/)).toBeVisible();
   await expect(app.getButton(/Extra virgin olive oil.*€13\.40/)).toBeVisible();
 });

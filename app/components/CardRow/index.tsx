@@ -36,18 +36,20 @@ export function CardRow({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <AppText weight="medium" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="secondaryText" numberOfLines={2}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText weight="medium" numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
-        {children}
+          {subtitle ? (
+            <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+          {children}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing}
     </>
   );
   return (
@@ -72,6 +74,9 @@ export function CardRow({
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.card, flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1, padding: SPACING.card, flexDirection: 'row', alignItems: 'center', gap: SPACING.card },
-  texts: { flex: 1, gap: 1 },
+  // A trailing amount that would leave the texts less than their flexBasis moves below them.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.card, rowGap: 4 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 108, gap: 1 },
+  trailing: { maxWidth: '100%', marginLeft: 'auto' },
   controls: { paddingRight: 10 },
 });

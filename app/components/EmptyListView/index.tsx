@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ActionButton, type ActionButtonProps } from '@/components/ActionButton';
@@ -14,9 +15,11 @@ interface EmptyListViewProps {
   tone?: Tone;
   action?: ActionButtonProps;
   secondaryAction?: ActionButtonProps;
+  /** Shown between the message and the actions. */
+  children?: ReactNode;
 }
 
-export function EmptyListView({ icon, title, message, tone, action, secondaryAction }: EmptyListViewProps) {
+export function EmptyListView({ icon, title, message, tone, action, secondaryAction, children }: EmptyListViewProps) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <IconTile icon={icon} tone={tone} size={112} isRound />
@@ -26,6 +29,7 @@ export function EmptyListView({ icon, title, message, tone, action, secondaryAct
       <AppText color="secondaryText" style={[LAYOUT.centeredText, styles.message]}>
         {message}
       </AppText>
+      {children}
       {action && <ActionButton style={styles.action} {...action} />}
       {secondaryAction && <ActionButton variant="secondary" style={styles.action} {...secondaryAction} />}
     </ScrollView>

@@ -10,9 +10,11 @@ type PreferenceProviderProps = Pick<Settings, 'appearance' | 'language'> & { chi
 
 /** Applies the theme and the language. */
 export function PreferenceProvider({ appearance, language, children }: PreferenceProviderProps) {
-  const { localeProvider } = useAdapters();
-  const systemAppearance = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = THEMES[appearance === 'system' ? systemAppearance : appearance];
+  const { localeProvider, systemAppearance } = useAdapters();
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = THEMES[appearance === 'system' ? colorScheme : appearance];
+
+  useLayoutEffect(() => systemAppearance.setAppearance(appearance), [appearance, systemAppearance]);
 
   useLayoutEffect(() => {
     i18n.changeLanguage(resolveLanguage(language, localeProvider.getDeviceLocale().languageCodes));

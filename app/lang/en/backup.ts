@@ -19,7 +19,6 @@ export const backup = {
       rounds: 'Rounds',
     },
     keepOpen: 'Keep Orderfolio open until this is done.',
-    cancelling: 'Cancelling…',
     export: {
       title: 'Export backup',
       heading: 'Keep a copy of your work',

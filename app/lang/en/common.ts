@@ -3,6 +3,7 @@ export const common = {
     all: 'All',
     back: 'Back',
     cancel: 'Cancel',
+    cancelling: 'Cancelling…',
     clearField: 'Clear {{label}}',
     clearSearch: 'Clear search',
     close: 'Close',

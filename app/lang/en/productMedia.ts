@@ -39,6 +39,8 @@ export const productMedia = {
     fileCount_one: '{{count, number}} file',
     fileCount_other: '{{count, number}} files',
     reading: 'Reading the files',
+    readingHint: 'Nothing is added until you have seen the matches.',
+    failed: 'These files can’t be imported',
     importing: 'Adding photos and sheets',
     importingHint: 'Keep Orderfolio open. If you cancel, what has been added stays.',
     sheets: 'Sheets',

@@ -21,7 +21,6 @@ export const backup: typeof english = {
       rounds: 'Giri',
     },
     keepOpen: 'Tieni aperto Orderfolio fino al termine.',
-    cancelling: 'Annullamento…',
     export: {
       title: 'Esporta backup',
       heading: 'Conserva una copia del tuo lavoro',

@@ -5,6 +5,7 @@ export const common: typeof english = {
     all: 'Tutti',
     back: 'Indietro',
     cancel: 'Annulla',
+    cancelling: 'Annullamento…',
     clearField: 'Cancella {{label}}',
     clearSearch: 'Cancella la ricerca',
     close: 'Chiudi',

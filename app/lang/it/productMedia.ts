@@ -41,6 +41,8 @@ export const productMedia: typeof english = {
     fileCount_one: '{{count, number}} file',
     fileCount_other: '{{count, number}} file',
     reading: 'Lettura dei file',
+    readingHint: 'Non viene aggiunto nulla finché non hai visto gli abbinamenti.',
+    failed: 'Impossibile importare questi file',
     importing: 'Aggiunta di foto e schede',
     importingHint: 'Tieni aperto Orderfolio. Se annulli, quanto già aggiunto resta.',
     sheets: 'Schede',

@@ -88,6 +88,14 @@ describe('price list', () => {
     expect(await listProducts()).toMatchObject([{ code: 'A1', vat: 5.5 }]);
   });
 
+  test('asks before it archives the products that the list lacks', async () => {
+    await chooseFile('code;price\nA2;1');
+    await submitImport('Import 1 product');
+    await pressButton('Archive 1 product');
+    await pressButton('Cancel');
+    expect(await dependencies.database.execute('SELECT code FROM products WHERE is_archived')).toEqual([]);
+  });
+
   test('names the cause when the file is refused', async () => {
     await chooseFile('%PDF-1.7');
     expect(await screen.findByText('This is a PDF. Choose a CSV or Excel file.')).toBeOnTheScreen();

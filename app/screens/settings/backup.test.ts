@@ -15,12 +15,6 @@ beforeEach(async () => {
   dependencies = await createTestDependencies();
 });
 
-/** Unlike `pressButton`, does not await the handler, which stays pending until a later press. */
-async function startAction(name) {
-  const button = await screen.findByRole('button', { name });
-  await runInteraction(() => void fireEvent.press(button));
-}
-
 async function openSettings() {
   await renderApp(dependencies);
   await openTab('Settings');
@@ -29,7 +23,7 @@ async function openSettings() {
 async function createBackup() {
   await openSettings();
   await pressButton(/Export backup/);
-  await startAction('Create backup');
+  await pressButton('Create backup');
 }
 
 async function chooseBackupFile(content) {
@@ -61,7 +55,7 @@ describe('export', () => {
     ['Not yet', null],
   ])('records a shared backup according to the answer "%s"', async (answer, expectedInstant) => {
     await createBackup();
-    await startAction('Share');
+    await pressButton('Share');
 
     await pressButton(answer);
 
@@ -97,7 +91,7 @@ describe('import', () => {
     await insertCustomer(dependencies, { businessName: 'Old customer' });
     await chooseBackupFile(await createOtherBackupZip());
 
-    await startAction('Replace all data');
+    await pressButton('Replace all data');
     await pressButton('Replace');
 
     expect(await screen.findByText('Restored customer')).toBeOnTheScreen();

@@ -9,6 +9,11 @@ export function createDocumentAdapters(fileStorage: BrowserFileStorage): Documen
   return {
     SignaturePadView,
     PdfDocumentView,
+    systemAppearance: {
+      setAppearance(appearance) {
+        document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+      },
+    },
     documentPicker: {
       async pickDocuments({ allowsMultiple = false } = {}) {
         const files = await chooseFiles({ multiple: allowsMultiple });

@@ -24,5 +24,11 @@ export function createDocumentFakes(fileStorage: FakeFileStorage) {
       documentSharer.printedPaths.push(path);
     },
   };
-  return { documentPicker, pdfGenerator, documentSharer, SignaturePadView, PdfDocumentView };
+  const systemAppearance = {
+    appearance: 'system',
+    setAppearance(appearance: string): void {
+      systemAppearance.appearance = appearance;
+    },
+  };
+  return { systemAppearance, documentPicker, pdfGenerator, documentSharer, SignaturePadView, PdfDocumentView };
 }

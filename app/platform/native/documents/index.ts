@@ -4,7 +4,15 @@ import { SignaturePadView } from './SignaturePadView';
 import { documentPicker } from './documentPicker';
 import { documentSharer } from './documentSharer';
 import { createPdfGenerator } from './pdfGenerator';
+import { systemAppearance } from './systemAppearance';
 
 export function createDocumentAdapters(): DocumentAdapters {
-  return { documentPicker, documentSharer, pdfGenerator: createPdfGenerator(), SignaturePadView, PdfDocumentView };
+  return {
+    systemAppearance,
+    documentPicker,
+    documentSharer,
+    pdfGenerator: createPdfGenerator(),
+    SignaturePadView,
+    PdfDocumentView,
+  };
 }

@@ -2,37 +2,19 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { CardRow } from '@/components/CardRow';
+import { CountTileRow } from '@/components/CountTileRow';
 import { FilterChip, FilterChipRow } from '@/components/FilterChipRow';
 import { CardList } from '@/components/PagedList';
 import { StatusBadge } from '@/components/StatusBadge';
 import { LAYOUT } from '@/config/layout';
-import { SPACING, type Tone, useColors } from '@/config/theme';
+import { SPACING } from '@/config/theme';
 import { getBaseName } from '@/domain/mediaFileNames';
 import type { MatchedFile, SkippedFile } from '@/domain/mediaImport';
-import { useFormatter } from '@/hooks/useFormatter';
 
 const FILTERS = ['all', 'matched', 'skipped'] as const;
 
 const ACTION_TONES = { addImage: 'success', addSheet: 'info', replaceSheet: 'warning' } as const;
-
-function CountTile({ count, label, tone }: { count: number; label: string; tone: Tone }) {
-  const colors = useColors();
-  const { formatNumber } = useFormatter();
-  return (
-    <Card style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <View accessible aria-label={`${label}: ${formatNumber(count)}`}>
-        <AppText variant="largeAmount" color={tone}>
-          {formatNumber(count)}
-        </AppText>
-        <AppText variant="caption" color={tone}>
-          {label}
-        </AppText>
-      </View>
-    </Card>
-  );
-}
 
 function FileRow({ file }: { file: MatchedFile | SkippedFile }) {
   const { t } = useTranslation();
@@ -82,15 +64,17 @@ export function FileReport({ matchedFiles, skippedFiles, children }: FileReportP
     <View style={styles.header}>
       <View style={LAYOUT.stack}>
         {children}
-        <View style={LAYOUT.fieldRow}>
-          <CountTile count={imageCount} label={t('productImages.title')} tone="success" />
-          <CountTile count={matchedFiles.length - imageCount} label={t('mediaImport.sheets')} tone="info" />
-          <CountTile
-            count={skippedFiles.length}
-            label={t('mediaImport.filters.skipped')}
-            tone={hasRejectedFiles ? 'error' : 'neutral'}
-          />
-        </View>
+        <CountTileRow
+          tiles={[
+            { label: t('productImages.title'), count: imageCount, tone: 'success' },
+            { label: t('mediaImport.sheets'), count: matchedFiles.length - imageCount, tone: 'info' },
+            {
+              label: t('mediaImport.filters.skipped'),
+              count: skippedFiles.length,
+              tone: hasRejectedFiles ? 'error' : 'neutral',
+            },
+          ]}
+        />
       </View>
       {matchedFiles.length > 0 && skippedFiles.length > 0 && (
         <FilterChipRow>
@@ -111,5 +95,4 @@ export function FileReport({ matchedFiles, skippedFiles, children }: FileReportP
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.card, paddingBottom: SPACING.card },
-  tile: { flex: 1, alignSelf: 'stretch' },
 });

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
-import { ActionButton } from '@/components/ActionButton';
 import { ActionFooter } from '@/components/ActionFooter';
 import { AppText } from '@/components/AppText';
 import { CardRow } from '@/components/CardRow';
@@ -12,12 +10,10 @@ import { NoticeBanner } from '@/components/NoticeBanner';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { ScrollBody } from '@/components/ScrollBody';
 import { LAYOUT } from '@/config/layout';
-import { RADII, SPACING } from '@/config/theme';
+import { SPACING } from '@/config/theme';
 import type { MediaImportPlan, MediaImportResult } from '@/domain/mediaImport';
-import { useFormatter } from '@/hooks/useFormatter';
 import { translateError } from '@/lang/translateError';
 import { FileReport } from './FileReport';
-import type { RunningTask } from './useMediaImport';
 
 export function IntroStep({ isChoosing, onChooseFiles }: { isChoosing: boolean; onChooseFiles(): void }) {
   const { t } = useTranslation();
@@ -53,33 +49,6 @@ export function IntroStep({ isChoosing, onChooseFiles }: { isChoosing: boolean; 
         }}
       />
     </>
-  );
-}
-
-export function ProgressStep({ task, onCancel }: { task: RunningTask; onCancel(): void }) {
-  const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
-  const title = t(`mediaImport.${task.name}`);
-  return (
-    <View style={[LAYOUT.fill, LAYOUT.centered, styles.progress]}>
-      <IconTile icon="image-multiple-outline" size={112} isRound />
-      <AppText role="heading" variant="title" style={LAYOUT.centeredText}>
-        {title}
-      </AppText>
-      <View style={styles.progressControl}>
-        <ProgressBar aria-label={title} progress={task.percent / 100} style={styles.progressBar} />
-      </View>
-      <AppText variant="amount" style={LAYOUT.centeredText}>
-        {formatPercent(task.percent)}
-      </AppText>
-      {task.name === 'importing' && (
-        <AppText color="secondaryText" style={LAYOUT.centeredText}>
-          {t('mediaImport.importingHint')}
-        </AppText>
-      )}
-      {/* Not in the footer, where the second tap of a double tap on Import would press it. */}
-      <ActionButton variant="secondary" label={t('common.cancel')} onPress={onCancel} style={styles.progressControl} />
-    </View>
   );
 }
 
@@ -141,7 +110,4 @@ export function ResultStep({ result }: { result: MediaImportResult }) {
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.card, padding: SPACING.page },
-  progress: { gap: SPACING.card, paddingHorizontal: 40 },
-  progressControl: { width: '100%', maxWidth: 360 },
-  progressBar: { height: 8, borderRadius: RADII.pill },
 });

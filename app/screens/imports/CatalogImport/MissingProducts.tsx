@@ -19,7 +19,7 @@ import { useSettings } from '@/store/settingsApi';
 export function MissingProducts({ supplierId, plan }: { supplierId: string; plan: PriceListPlan }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showMessage } = useFeedback();
+  const { requestConfirmation, showMessage } = useFeedback();
   const { currency } = useSettings();
   const { formatMoney } = useFormatter();
   const { archiveMissingProducts } = useImportOperations();
@@ -27,6 +27,14 @@ export function MissingProducts({ supplierId, plan }: { supplierId: string; plan
   const products = useMemo(() => plan.missingProducts.map((product) => ({ id: product.codeKey, ...product })), [plan]);
   const count = products.length;
   const [archiveProducts, isArchiving] = useAsyncAction(async () => {
+    // This button replaces Import, so the second tap of a double tap can press it.
+    const isConfirmed = await requestConfirmation({
+      title: t('imports.catalog.archiveTitle', { count }),
+      message: t('imports.catalog.missingMessage'),
+      confirmLabel: t('imports.catalog.confirmArchive'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     await archiveMissingProducts({ supplierId, products });
     showMessage(t('imports.catalog.archived', { count }));
     if (navigation.isFocused()) navigation.goBack();

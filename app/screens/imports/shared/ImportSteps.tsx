@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { EmptyListView } from '@/components/EmptyListView';
 import { Icon, type IconName } from '@/components/Icon';
 import { LinkButton } from '@/components/LinkButton';
+import { ProgressView } from '@/components/ProgressView';
 import { LAYOUT } from '@/config/layout';
 import { serializeError } from '@/domain/errors';
 import type { FieldDefinitions } from '@/domain/import/columns';
@@ -15,7 +16,6 @@ import { translateError } from '@/lang/translateError';
 import { joinDefined } from '@/utils/joinDefined';
 import { FileCard } from './FileCard';
 import { type ImportField, MappingSheet } from './MappingSheet';
-import { ProgressView } from './ProgressView';
 import { QuestionView } from './QuestionView';
 import type { ImportSession } from './useImportSession';
 
@@ -38,7 +38,17 @@ export function ImportSteps<Field extends ImportField, Result extends { step: st
   const [isMappingOpen, setIsMappingOpen] = useState(false);
   const { file, choices, preview, error, progress, pickFile, updateChoices } = session;
 
-  if (progress) return <ProgressView progress={progress} onCancel={session.cancelTask} />;
+  if (progress) {
+    return (
+      <ProgressView
+        icon="tray-arrow-down"
+        title={t(`imports.progress.${progress.phase}`)}
+        message={t('imports.progress.hint')}
+        percent={Math.floor(progress.fraction * 100)}
+        onCancel={session.cancelTask}
+      />
+    );
+  }
   if (error) {
     const canRetry = file && serializeError(error).code === 'unexpected';
     return (

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionFooter } from '@/components/ActionFooter';
 import { AppText } from '@/components/AppText';
+import { CountTileRow } from '@/components/CountTileRow';
 import { FilterChip, FilterChipRow } from '@/components/FilterChipRow';
 import { CardList } from '@/components/PagedList';
 import { LAYOUT } from '@/config/layout';
-import { RADII, SPACING, useColors } from '@/config/theme';
-import { useFormatter } from '@/hooks/useFormatter';
+import { SPACING } from '@/config/theme';
 import type { en } from '@/lang/en';
 import { type RowStatus, STATUS_TONES } from './PreviewRow';
 
@@ -31,35 +31,16 @@ interface PreviewListProps<Row> {
 const ALL_ROWS_FILTER: RowFilter<unknown> = { name: 'all', isMatch: () => true };
 const ERRORS_FILTER: RowFilter<{ status: RowStatus }> = { name: 'errors', isMatch: (row) => row.status === 'skipped' };
 
-function StatusTile({ status, rows }: { status: RowStatus; rows: { status: RowStatus }[] }) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const { formatNumber } = useFormatter();
-  const rowCount = useMemo(() => rows.filter((row) => row.status === status).length, [rows, status]);
-  const tone = rowCount === 0 ? 'neutral' : STATUS_TONES[status];
-  const label = t(`imports.totals.${status}`);
-  return (
-    <View
-      accessible
-      role="status"
-      aria-label={`${label}: ${formatNumber(rowCount)}`}
-      style={[styles.tile, { backgroundColor: rowCount === 0 ? colors.card : colors[`${tone}Tint`] }]}
-    >
-      <AppText variant="largeAmount" color={tone}>
-        {formatNumber(rowCount)}
-      </AppText>
-      <AppText variant="caption" color={tone}>
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
 export function PreviewList<Row extends { id: string; status: RowStatus }>(props: PreviewListProps<Row>) {
   const { header, notices, rows, statuses, filter, submit, renderRow } = props;
   const { t } = useTranslation();
   const [activeFilter, setActiveFilter] = useState<RowFilter<Row>>(ALL_ROWS_FILTER);
   const visibleRows = useMemo(() => rows.filter(activeFilter.isMatch), [rows, activeFilter]);
+  const tiles = statuses.map((status) => ({
+    label: t(`imports.totals.${status}`),
+    count: rows.filter((row) => row.status === status).length,
+    tone: STATUS_TONES[status],
+  }));
   const isEmpty = submit.rowCount === 0;
   return (
     <>
@@ -69,11 +50,7 @@ export function PreviewList<Row extends { id: string; status: RowStatus }>(props
         header={
           <View style={[LAYOUT.stack, styles.header]}>
             {header}
-            <View style={styles.tiles}>
-              {statuses.map((status) => (
-                <StatusTile key={status} status={status} rows={rows} />
-              ))}
-            </View>
+            <CountTileRow tiles={tiles} />
             {notices}
             <View style={styles.filters}>
               <FilterChipRow>
@@ -109,14 +86,6 @@ export function PreviewList<Row extends { id: string; status: RowStatus }>(props
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.card },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-  tile: {
-    flexGrow: 1,
-    minWidth: '30%',
-    borderRadius: RADII.card,
-    paddingHorizontal: SPACING.card,
-    paddingVertical: 10,
-  },
   filters: { paddingTop: 4 },
   noRows: { paddingVertical: 32 },
 });

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { PercentBar } from '@/components/PercentBar';
 import { LAYOUT } from '@/config/layout';
-import { RADII, SPACING, useColors } from '@/config/theme';
+import { SPACING } from '@/config/theme';
 import type { RankedSale, SalesSummary } from '@/domain/sales';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDefined } from '@/utils/joinDefined';
@@ -14,7 +15,6 @@ interface ShareBarsProps {
 
 /** Shows each sale as a share of the summary's subtotal. */
 export function ShareBars({ sales, summary }: ShareBarsProps) {
-  const colors = useColors();
   const { formatMoney, formatPercent } = useFormatter();
   return (
     <Card style={styles.card}>
@@ -30,9 +30,7 @@ export function ShareBars({ sales, summary }: ShareBarsProps) {
                 {formatMoney(subtotalCents, summary.currency)}
               </AppText>
             </View>
-            <View style={[styles.bar, { backgroundColor: colors.divider }]}>
-              <View style={[styles.bar, { width: `${Math.min(percent, 100)}%`, backgroundColor: colors.primary }]} />
-            </View>
+            <PercentBar percent={percent} />
             <AppText variant="caption" color="secondaryText">
               {joinDefined([formatPercent(percent), caption])}
             </AppText>
@@ -46,5 +44,4 @@ export function ShareBars({ sales, summary }: ShareBarsProps) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.card },
   share: { gap: 4 },
-  bar: { height: 6, borderRadius: RADII.pill },
 });

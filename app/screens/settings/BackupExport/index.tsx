@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/ActionFooter';
 import { EmptyListView } from '@/components/EmptyListView';
 import { ErrorView } from '@/components/ErrorView';
+import { ProgressView } from '@/components/ProgressView';
 import { Screen } from '@/components/Screen';
 import { TitleBar } from '@/components/TitleBar';
 import { convertToCalendarDate } from '@/domain/calendarDate';
+import { useCancellableTask } from '@/hooks/useCancellableTask';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ExportedBackup } from '@/services/backup/exportBackup';
 import { useExportBackupMutation } from '@/store/backupApi';
 import { useSettings } from '@/store/settingsApi';
-import { TaskProgress } from '../shared/TaskProgress';
-import { useBackupTask } from '../shared/useBackupTask';
 import { ExportedFile } from './ExportedFile';
 
 export function BackupExportScreen() {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
   const { lastBackupAt } = useSettings();
-  const task = useBackupTask();
+  const task = useCancellableTask();
   const [exportBackup] = useExportBackupMutation();
   const [backup, setBackup] = useState<ExportedBackup>();
   const createBackup = () => task.runTask((options) => exportBackup(options).unwrap().then(setBackup));
@@ -30,7 +30,18 @@ export function BackupExportScreen() {
   }
 
   function renderContent() {
-    if (task.percent !== null) return <TaskProgress title={t('backup.export.running')} task={task} />;
+    if (task.percent !== null) {
+      return (
+        <ProgressView
+          icon="tray-arrow-up"
+          title={t('backup.export.running')}
+          message={t('backup.keepOpen')}
+          percent={task.percent}
+          isCancelling={task.isCancelling}
+          onCancel={task.cancelTask}
+        />
+      );
+    }
     if (task.error) return <ErrorView title={t('backup.export.failed')} error={task.error} onRetry={createBackup} />;
     if (backup) return <ExportedFile backup={backup} />;
     return (

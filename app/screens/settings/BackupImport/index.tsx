@@ -2,25 +2,25 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/ActionFooter';
 import { EmptyListView } from '@/components/EmptyListView';
+import { ProgressView } from '@/components/ProgressView';
 import { Screen } from '@/components/Screen';
 import { TitleBar } from '@/components/TitleBar';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useFeedback } from '@/context/FeedbackContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCancellableTask } from '@/hooks/useCancellableTask';
 import { translateError } from '@/lang/translateError';
 import type { ScreenProps } from '@/navigation/types';
 import type { StagedBackup } from '@/services/backup/stageBackup';
 import { deleteTemporaryPath } from '@/services/temporaryFiles';
 import { useRestoreBackupMutation, useStageBackupMutation } from '@/store/backupApi';
-import { TaskProgress } from '../shared/TaskProgress';
-import { useBackupTask } from '../shared/useBackupTask';
 import { BackupReview } from './BackupReview';
 
 export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>) {
   const { t } = useTranslation();
   const { documentPicker, fileStorage } = useAdapters();
   const { showMessage } = useFeedback();
-  const task = useBackupTask();
+  const task = useCancellableTask();
   const [stageBackup] = useStageBackupMutation();
   const [restoreBackup, { isSuccess: isRestored }] = useRestoreBackupMutation();
   const [backup, setBackup] = useState<StagedBackup>();
@@ -57,8 +57,17 @@ export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>) 
   }, [isRestored, isRunning, navigation, showMessage, t]);
 
   function renderContent() {
-    if (isRunning) {
-      return <TaskProgress title={t(backup ? 'backup.import.restoring' : 'backup.import.checking')} task={task} />;
+    if (task.percent !== null) {
+      return (
+        <ProgressView
+          icon="backup-restore"
+          title={t(backup ? 'backup.import.restoring' : 'backup.import.checking')}
+          message={t('backup.keepOpen')}
+          percent={task.percent}
+          isCancelling={task.isCancelling}
+          onCancel={task.cancelTask}
+        />
+      );
     }
     if (backup) return <BackupReview backup={backup} onConfirm={() => replaceData(backup)} />;
     return (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import licenses from '@/assets/licenses.json';
 import { getSettings } from '@/services/settings';
 import { dependencies as packageVersions } from '../../../../package.json';
@@ -29,6 +29,15 @@ test('applies the chosen language at once', async () => {
   await pressButton('Italiano');
 
   expect(await screen.findByText('Irlanda')).toBeOnTheScreen();
+});
+
+test('passes the chosen appearance to the system', async () => {
+  const { systemAppearance } = await openSettings();
+  await pressButton(/Appearance/);
+
+  await pressButton('Dark');
+
+  await waitFor(() => expect(systemAppearance.appearance).toBe('dark'));
 });
 
 test('shows the error when a choice cannot be stored', async () => {

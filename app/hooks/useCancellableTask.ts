@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { ProgressOptions } from '@/platform/storage';
 
-export interface BackupTask {
+interface CancellableTask {
   /** Null while no task runs. */
   percent: number | null;
   isCancelling: boolean;
@@ -13,7 +13,7 @@ export interface BackupTask {
 }
 
 /** Runs one cancellable task at a time. Going back cancels it, and the screen stays until it has ended. */
-export function useBackupTask(): BackupTask {
+export function useCancellableTask(): CancellableTask {
   const controllerRef = useRef<AbortController | null>(null);
   const [percent, setPercent] = useState<number | null>(null);
   const [isCancelling, setIsCancelling] = useState(false);

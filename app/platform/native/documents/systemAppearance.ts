@@ -1,0 +1,6 @@
+import { Appearance } from 'react-native';
+import type { SystemAppearance } from '@/platform/documents';
+
+export const systemAppearance: SystemAppearance = {
+  setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+};
