@@ -7,7 +7,7 @@ test('catalog and settings with long names and large amounts', async ({ app, cap
   await capture('extremes-catalog-list');
   await app.pressButton('Show as an image grid');
   await capture('extremes-catalog-grid');
-  await app.pressButton(/^Aged balsamic/);
+  await app.pressButton(/^Extra virgin olive oil 750/);
   await capture('extremes-product');
   await app.pressButton('Edit product');
   await capture('extremes-product-form');

@@ -37,6 +37,59 @@ test('settings', async ({ app, capture }) => {
   await capture('settings-italian');
 });
 
+test('agent details and typed settings', async ({ app, capture }) => {
+  await app.open();
+  await app.openTab('Settings');
+  await app.pressButton(/Add your name/);
+  await capture('settings-agent');
+  await app.fillFields({ 'Agent name': 'Agenzia Emilia' });
+  await app.pressButton('Close');
+  await capture('settings-discard');
+  await app.pressButton('Discard');
+  await app.pressButton(/^Currency/);
+  await capture('settings-currency');
+  await app.pressButton('Close');
+  await app.pressButton(/^Default VAT/);
+  await app.getButton('Default VAT', 'textbox').fill('120');
+  await app.pressButton('Save');
+  await capture('settings-vat-invalid');
+});
+
+test('suppliers', async ({ app, capture }) => {
+  await app.open();
+  await app.openTab('Settings');
+  await app.pressButton(/^Suppliers/);
+  await capture('suppliers-empty');
+  await app.pressButton('Add your first supplier');
+  await app.fillFields({ 'E-mail': 'orders@' });
+  await app.pressButton('Save');
+  await capture('supplier-form-invalid');
+  await app.fillFields({ Name: 'Frantoio Valverde', 'E-mail': 'orders@example.com' });
+  await app.setSimulator({ isDiskFull: true });
+  await app.pressButton('Save');
+  await capture('supplier-form-disk-full');
+  await app.setSimulator({ isDiskFull: false });
+  await app.pressButton('Save');
+  await app.pressButton(/0 products/);
+  await app.pressButton('Delete supplier');
+  await capture('supplier-delete');
+});
+
+test('failed supplier query', async ({ app, capture }) => {
+  await app.open({ simulator: { failingSql: 'FROM suppliers ORDER' } });
+  await app.openTab('Catalog');
+  await capture('catalog-error');
+  await app.openTab('Settings');
+  await app.pressButton(/^Suppliers/);
+  await capture('suppliers-error');
+});
+
+test('failed start', async ({ app, capture }) => {
+  await app.launch({ simulator: { failingSql: 'user_version' } });
+  await app.getButton('Retry').waitFor();
+  await capture('startup-error');
+});
+
 test('backup', async ({ app, capture, page }) => {
   await app.open({ isDemo: true });
   await app.openTab('Settings');

@@ -7,9 +7,13 @@ function createApp(page) {
   const getVisible = (locator) => locator.filter({ visible: true }).last();
   const app = {
     /** `simulator` sets fields of dev/simulator.ts before the app starts. */
-    async open({ isDemo = false, installName = isDemo ? 'demo' : '', simulator = {} } = {}) {
+    async launch({ isDemo = false, installName = isDemo ? 'demo' : '', simulator = {} } = {}) {
       await page.addInitScript((fields) => Object.assign(globalThis, { initialSimulator: fields }), simulator);
       await page.goto(`/?${installName}`, { timeout: STARTUP_TIMEOUT_MS });
+    },
+    /** Launches the app and waits for its tabs. */
+    async open(options) {
+      await app.launch(options);
       await page.getByRole('tablist').waitFor({ timeout: STARTUP_TIMEOUT_MS });
     },
     setSimulator: (fields) => page.evaluate((changes) => Object.assign(globalThis.simulator, changes), fields),

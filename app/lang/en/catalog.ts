@@ -34,6 +34,7 @@ export const catalog = {
     deleteMessage: 'Its photos and technical sheet are deleted too. This can’t be undone.',
     archiveMessage: 'It leaves the catalog. Your orders and analyses still show it.',
     archived: 'This product is no longer in the catalog.',
+    draftRestored: 'What you had typed is back. Add any unsaved photos or sheet again.',
     restore: 'Restore',
   },
   errors: {

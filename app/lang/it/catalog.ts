@@ -36,6 +36,7 @@ export const catalog: typeof english = {
     deleteMessage: 'Vengono eliminate anche le foto e la scheda tecnica. Non si può annullare.',
     archiveMessage: 'Esce dal catalogo, ma resta nei tuoi ordini e nelle analisi.',
     archived: 'Questo prodotto non è più in catalogo.',
+    draftRestored: 'Ciò che avevi scritto è stato recuperato. Aggiungi di nuovo le foto o la scheda non salvate.',
     restore: 'Ripristina',
   },
   errors: {

@@ -14,20 +14,23 @@ import { useTechSheetSharing } from '../shared/useTechSheetSharing';
 interface TechSheetFieldProps {
   techSheet: TechSheet | null;
   getProductName(): string;
+  runWithDraft(openPicker: () => Promise<void>): Promise<void>;
   onChange(techSheet: TechSheet | null): void;
 }
 
-export function TechSheetField({ techSheet, getProductName, onChange }: TechSheetFieldProps) {
+export function TechSheetField({ techSheet, getProductName, runWithDraft, onChange }: TechSheetFieldProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { documentPicker } = useAdapters();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [stageTechSheet] = useStageTechSheetMutation();
   const shareSheet = useTechSheetSharing();
-  const [pickSheet] = useAsyncAction(async () => {
-    const [pickedDocument] = await documentPicker.pickDocuments();
-    if (pickedDocument) onChange(await stageTechSheet(pickedDocument.path).unwrap());
-  });
+  const [pickSheet] = useAsyncAction(() =>
+    runWithDraft(async () => {
+      const [pickedDocument] = await documentPicker.pickDocuments();
+      if (pickedDocument) onChange(await stageTechSheet(pickedDocument.path).unwrap());
+    })
+  );
 
   if (!techSheet) {
     return (

@@ -1,11 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FormScreen } from '@/components/FormScreen';
-import { FormTextField } from '@/components/FormTextField';
 import { QueryScreen } from '@/components/QueryView';
-import { LAYOUT } from '@/config/layout';
 import { useFeedback } from '@/context/FeedbackContext';
 import { type ProductDetails, productSchema } from '@/domain/product';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -13,9 +9,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useDeleteProductMutation, useGetProductQuery, useSaveProductMutation } from '@/store/productApi';
 import { useSettings } from '@/store/settingsApi';
 import { useSupplier } from '@/store/supplierApi';
-import { CategorySuggestions } from './CategorySuggestions';
-import { ImagesField } from './ImagesField';
-import { TechSheetField } from './TechSheetField';
+import { ProductFields } from './ProductFields';
 import { useImageStaging } from './useImageStaging';
 
 function ProductForm({ supplierId, product }: { supplierId: string; product?: ProductDetails }) {
@@ -23,11 +17,11 @@ function ProductForm({ supplierId, product }: { supplierId: string; product?: Pr
   const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
   const { formatDecimalInput, formatMoneyInput } = useFormatter();
-  const { currency, defaultVatPercent } = useSettings();
+  const { defaultVatPercent } = useSettings();
   const supplier = useSupplier(supplierId).data;
   const [saveProduct] = useSaveProductMutation();
   const [deleteProduct] = useDeleteProductMutation();
-  const { progress, pickImages, waitForPendingImages } = useImageStaging();
+  const imageStaging = useImageStaging();
 
   async function confirmAndDelete({ id, name, isOrdered }: ProductDetails): Promise<boolean> {
     const isConfirmed = await requestConfirmation({
@@ -57,7 +51,7 @@ function ProductForm({ supplierId, product }: { supplierId: string; product?: Pr
         techSheet: product?.techSheet ?? null,
       }}
       onSubmit={async (values) => {
-        const images = [...values.images, ...(await waitForPendingImages())];
+        const images = [...values.images, ...(await imageStaging.waitForPendingImages())];
         await saveProduct({ ...values, id: product?.id, supplierId, images }).unwrap();
       }}
       deletion={
@@ -69,80 +63,8 @@ function ProductForm({ supplierId, product }: { supplierId: string; product?: Pr
         }
       }
     >
-      {({ control, getValues }) => (
-        <>
-          <FormTextField control={control} name="name" label={t('fields.name')} />
-          <View style={LAYOUT.fieldRow}>
-            <FormTextField control={control} name="code" kind="code" label={t('products.code')} style={LAYOUT.fill} />
-            <FormTextField control={control} name="category" label={t('products.category')} style={LAYOUT.fill} />
-          </View>
-          <Controller
-            control={control}
-            name="category"
-            render={({ field }) => (
-              <CategorySuggestions supplierId={supplierId} text={field.value} onSelect={field.onChange} />
-            )}
-          />
-          <View style={LAYOUT.fieldRow}>
-            <FormTextField
-              control={control}
-              name="unitPrice"
-              kind="decimal"
-              label={t('products.unitPrice')}
-              suffix={currency}
-              style={LAYOUT.fill}
-            />
-            <FormTextField
-              control={control}
-              name="vatPercent"
-              kind="decimal"
-              label={t('fields.vat')}
-              suffix="%"
-              style={LAYOUT.fill}
-            />
-          </View>
-          <View style={LAYOUT.fieldRow}>
-            <FormTextField
-              control={control}
-              name="unit"
-              autoCapitalize="none"
-              label={t('products.unit')}
-              placeholder={t('products.unitPlaceholder')}
-              style={LAYOUT.fill}
-            />
-            <FormTextField
-              control={control}
-              name="packSize"
-              kind="decimal"
-              label={t('products.packSize')}
-              placeholder={t('common.optional')}
-              style={LAYOUT.fill}
-            />
-          </View>
-          <Controller
-            control={control}
-            name="images"
-            render={({ field }) => (
-              <ImagesField
-                images={field.value}
-                progress={progress}
-                onPick={(source) => pickImages(source, (image) => field.onChange([...getValues('images'), image]))}
-                onChange={field.onChange}
-              />
-            )}
-          />
-          <Controller
-            control={control}
-            name="techSheet"
-            render={({ field }) => (
-              <TechSheetField
-                techSheet={field.value}
-                getProductName={() => getValues('name')}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </>
+      {(form) => (
+        <ProductFields form={form} supplierId={supplierId} productId={product?.id} imageStaging={imageStaging} />
       )}
     </FormScreen>
   );

@@ -46,9 +46,13 @@ export function SummaryBody({ summary, filter }: { summary: SalesSummary; filter
       <SectionHeading title={t('sales.bySupplier')} />
       <ShareBars sales={supplierShares} summary={summary} />
       <SectionHeading title={t('sales.topCustomers')} />
-      <QueryView query={customersQuery}>{(sales) => <ShareBars sales={sales} summary={summary} />}</QueryView>
+      <QueryView query={{ ...customersQuery, data: customersQuery.currentData }}>
+        {(sales) => <ShareBars sales={sales} summary={summary} />}
+      </QueryView>
       <SectionHeading title={t('sales.topProducts')} />
-      <QueryView query={productsQuery}>{(sales) => <ShareBars sales={sales} summary={summary} />}</QueryView>
+      <QueryView query={{ ...productsQuery, data: productsQuery.currentData }}>
+        {(sales) => <ShareBars sales={sales} summary={summary} />}
+      </QueryView>
     </ScrollBody>
   );
 }

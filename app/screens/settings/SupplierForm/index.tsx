@@ -12,18 +12,24 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 import { resolveMediaPath } from '@/services/mediaFiles';
 import { useDeleteSupplierMutation, useSaveSupplierMutation, useSupplier } from '@/store/supplierApi';
+import { useLazyHasSupplierOrdersQuery } from '@/store/supplierOrderApi';
 import { LogoField } from './LogoField';
 
 function SupplierForm({ supplier }: { supplier?: Supplier }) {
   const { t } = useTranslation();
   const { fileStorage } = useAdapters();
   const { formatDecimalInput } = useFormatter();
-  const { requestConfirmation } = useFeedback();
+  const { requestConfirmation, showMessage } = useFeedback();
   const [supplierId] = useState(() => supplier?.id ?? createUuid());
   const [saveSupplier] = useSaveSupplierMutation();
   const [deleteSupplier] = useDeleteSupplierMutation();
+  const [hasSupplierOrders] = useLazyHasSupplierOrdersQuery();
 
   async function confirmAndDelete({ name, productCount }: Supplier): Promise<boolean> {
+    if (await hasSupplierOrders(supplierId).unwrap()) {
+      showMessage(t('errors.supplierHasOrders'));
+      return false;
+    }
     const isConfirmed = await requestConfirmation({
       title: t('suppliers.deleteTitle', { name }),
       message: t('suppliers.deleteMessage', { count: productCount }),
