@@ -10,8 +10,8 @@ test('catalog tab', async ({ app, capture }) => {
   await app.pressButton('Import');
   await capture('catalog-import-menu');
   await app.pressButton('Close');
-  await app.pressButton('More actions');
-  await capture('catalog-supplier-menu');
+  await app.pressButton(/\d+ products$/);
+  await capture('catalog-suppliers');
   await app.pressButton('Close');
   await app.fillFields({ 'Name or code': 'zzz' });
   await capture('catalog-no-match');

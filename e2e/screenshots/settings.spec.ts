@@ -76,7 +76,7 @@ test('suppliers', async ({ app, capture }) => {
 });
 
 test('failed supplier query', async ({ app, capture }) => {
-  await app.open({ simulator: { failingSql: 'FROM suppliers ORDER' } });
+  await app.open({ simulator: { failingSql: 'product_count AS productCount' } });
   await app.openTab('Catalog');
   await capture('catalog-error');
   await app.openTab('Settings');

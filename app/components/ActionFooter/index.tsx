@@ -14,9 +14,9 @@ interface ActionRowProps {
 export function ActionRow({ primary, secondary, children }: ActionRowProps) {
   return (
     <View style={styles.row}>
-      {children}
+      {children ? <View style={styles.summary}>{children}</View> : null}
       {secondary && <ActionButton variant="secondary" style={styles.secondary} {...secondary} />}
-      <ActionButton style={children ? styles.compactPrimary : styles.primary} {...primary} />
+      <ActionButton style={styles.primary} {...primary} />
     </View>
   );
 }
@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   footer: { paddingHorizontal: SPACING.page, paddingTop: SPACING.card, borderTopWidth: StyleSheet.hairlineWidth },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.card },
   primary: { flexGrow: 2 },
-  compactPrimary: { marginLeft: 'auto' },
+  // Takes the spare width, so that the button grows only once it has wrapped onto its own line.
+  summary: { flexGrow: 1000 },
   secondary: { flexGrow: 1 },
 });

@@ -72,11 +72,19 @@ export function CardRow({
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADII.card, flexDirection: 'row', alignItems: 'center' },
-  content: { flex: 1, padding: SPACING.card, flexDirection: 'row', alignItems: 'center', gap: SPACING.card },
-  // A trailing amount that would leave the texts less than their flexBasis moves below them.
+  // Controls or a trailing amount that would leave less than a flexBasis beside them move to a line of their own.
+  card: { borderRadius: RADII.card, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
+    padding: SPACING.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.card,
+  },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.card, rowGap: 4 },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 108, gap: 1 },
   trailing: { maxWidth: '100%', marginLeft: 'auto' },
-  controls: { paddingRight: 10 },
+  controls: { marginLeft: 'auto', paddingRight: 10, paddingVertical: SPACING.gap },
 });

@@ -5,10 +5,11 @@ import { CardRow } from '@/components/CardRow';
 import { ImageThumbnail } from '@/components/ImageThumbnail';
 import { Touchable } from '@/components/Touchable';
 import { LAYOUT } from '@/config/layout';
-import { RADII, SPACING, useColors } from '@/config/theme';
+import { RADII, useColors } from '@/config/theme';
 import type { ProductListItem } from '@/domain/product';
 import type { Settings } from '@/domain/settings';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { joinDefined } from '@/utils/joinDefined';
 
 interface ProductCardProps {
@@ -36,6 +37,7 @@ export function ProductCard({
 }: ProductCardProps) {
   const colors = useColors();
   const { formatMoney } = useFormatter();
+  const isNarrow = useIsNarrowWindow();
   const caption = joinDefined([product.code, note]);
   const price = (
     <AppText variant={viewMode === 'list' && controls ? 'body' : 'amount'} weight="bold">
@@ -49,7 +51,7 @@ export function ProductCard({
       <CardRow
         title={product.name}
         subtitle={caption}
-        leading={<ImageThumbnail mediaPath={product.thumbnailPath} size={52} />}
+        leading={<ImageThumbnail mediaPath={product.thumbnailPath} size={isNarrow ? 40 : 52} />}
         trailing={!controls && price}
         controls={controls}
         isHighlighted={isHighlighted}
@@ -92,5 +94,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 4,
   },
-  tileControls: { position: 'absolute', top: SPACING.gap, right: SPACING.gap },
+  tileControls: { position: 'absolute', top: 4, right: 4 },
 });

@@ -5,6 +5,8 @@ import { RoundButton } from '@/components/RoundButton';
 import { RADII, useColors } from '@/config/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 
+const MAX_FULL_SIZE_LENGTH = 5;
+
 interface QuantityStepperProps {
   /** At zero only the plus button shows. */
   quantity: number;
@@ -16,6 +18,7 @@ export function QuantityStepper({ quantity, productName, onStep }: QuantityStepp
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const colors = useColors();
+  const quantityText = formatNumber(quantity);
   const buttonProps = { size: 38, color: 'primary', background: 'transparent' } as const;
   return (
     <View style={[styles.stepper, { backgroundColor: colors.background }]}>
@@ -27,8 +30,13 @@ export function QuantityStepper({ quantity, productName, onStep }: QuantityStepp
             label={t('orders.decrease', { productName })}
             onPress={() => onStep(-1)}
           />
-          <AppText weight="bold" aria-live="polite" style={styles.quantity}>
-            {formatNumber(quantity)}
+          <AppText
+            variant={quantityText.length > MAX_FULL_SIZE_LENGTH ? 'caption' : 'body'}
+            weight="bold"
+            aria-live="polite"
+            style={styles.quantity}
+          >
+            {quantityText}
           </AppText>
         </>
       )}
@@ -44,5 +52,5 @@ export function QuantityStepper({ quantity, productName, onStep }: QuantityStepp
 
 const styles = StyleSheet.create({
   stepper: { borderRadius: RADII.pill, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  quantity: { minWidth: 20, textAlign: 'center' },
+  quantity: { minWidth: 28, marginHorizontal: -4, textAlign: 'center' },
 });

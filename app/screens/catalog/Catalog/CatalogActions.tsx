@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuButton } from '@/components/MenuButton';
 import { OptionSheet } from '@/components/OptionSheet';
 import { PillButton } from '@/components/PillButton';
 import { RoundButton } from '@/components/RoundButton';
@@ -14,17 +13,6 @@ export function CatalogActions({ supplier }: { supplier: Supplier }) {
   const routeParams = { supplierId: supplier.id };
   return (
     <>
-      <MenuButton
-        title={supplier.name}
-        options={[
-          {
-            icon: 'pencil-outline',
-            label: t('suppliers.edit'),
-            onPress: () => navigation.navigate('SupplierForm', routeParams),
-          },
-          { icon: 'plus', label: t('suppliers.new'), onPress: () => navigation.navigate('SupplierForm', {}) },
-        ]}
-      />
       <RoundButton icon="tray-arrow-down" label={t('catalog.import')} onPress={() => setIsImportMenuOpen(true)} />
       <PillButton
         icon="plus"
