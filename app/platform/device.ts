@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 export type PermissionName = 'camera' | 'microphone' | 'location' | 'notifications';
 
-/** `requestable` includes a permanent denial on Android, which only a request reveals. */
+/** `denied` means that the user has refused. On Android, a further request may still prompt. */
 export type PermissionStatus = 'granted' | 'requestable' | 'denied';
 
 export interface PermissionManager {

@@ -1,12 +1,13 @@
 import type { DeviceAdapters } from '@/platform/device';
+import { fileStorage } from '../storage/fileStorage';
 import { DateTimeInput } from './DateTimeInput';
 import { localeProvider } from './localeProvider';
 import { notificationScheduler } from './notificationScheduler';
-import { permissionManager } from './permissionManager';
+import { createPermissionManager } from './permissionManager';
 
 export function createDeviceAdapters(): DeviceAdapters {
   return {
-    permissionManager,
+    permissionManager: createPermissionManager(fileStorage),
     notificationScheduler,
     localeProvider,
     clock: { getCurrentTime: () => new Date() },

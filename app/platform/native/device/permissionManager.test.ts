@@ -6,11 +6,15 @@ import {
   requestMultiple,
   requestNotifications,
 } from 'react-native-permissions';
-import { permissionManager } from './permissionManager';
+import { createFakeFileStorage } from '../../../../test/fakes/storage/fileStorage';
+import { createPermissionManager } from './permissionManager';
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 
 const { ANDROID, IOS } = PERMISSIONS;
+
+let fileStorage;
+let permissionManager;
 
 function mockStatus(libraryFunction, status) {
   libraryFunction.mockImplementation(async (permissions) =>
@@ -20,6 +24,8 @@ function mockStatus(libraryFunction, status) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  fileStorage = createFakeFileStorage('/documents');
+  permissionManager = createPermissionManager(fileStorage);
   jest.replaceProperty(Platform, 'OS', 'android');
   mockStatus(checkMultiple, 'denied');
 });
@@ -50,6 +56,23 @@ test.each([
 test('a declined request is denied even though Android could prompt again', async () => {
   mockStatus(requestMultiple, 'denied');
   expect(await permissionManager.requestPermission('microphone')).toBe('denied');
+});
+
+test('a check on Android reports a denial from before a restart', async () => {
+  mockStatus(requestMultiple, 'denied');
+  await permissionManager.requestPermission('location');
+
+  expect(await createPermissionManager(fileStorage).checkPermission('location')).toBe('denied');
+});
+
+test('a grant on Android clears the recorded denial', async () => {
+  mockStatus(requestMultiple, 'denied');
+  await permissionManager.requestPermission('location');
+  mockStatus(checkMultiple, 'granted');
+  await permissionManager.checkPermission('location');
+  mockStatus(checkMultiple, 'denied');
+
+  expect(await permissionManager.checkPermission('location')).toBe('requestable');
 });
 
 test('the camera needs no permission on Android', async () => {

@@ -10,6 +10,7 @@ import {
   type PermissionStatus as SystemStatus,
 } from 'react-native-permissions';
 import type { PermissionManager, PermissionName, PermissionStatus } from '@/platform/device';
+import type { FileStorage } from '@/platform/storage';
 
 function getSystemPermissions(name: Exclude<PermissionName, 'notifications'>): Permission[] {
   const { ANDROID, IOS } = PERMISSIONS;
@@ -31,21 +32,38 @@ function combineStatuses(statuses: SystemStatus[]): PermissionStatus {
   return statuses.includes('denied') ? 'requestable' : 'denied';
 }
 
-async function checkPermission(name: PermissionName): Promise<PermissionStatus> {
+async function checkSystemStatus(name: PermissionName): Promise<PermissionStatus> {
   if (name === 'notifications') return combineStatuses([(await checkNotifications()).status]);
   return combineStatuses(Object.values(await checkMultiple(getSystemPermissions(name))));
 }
 
-export const permissionManager: PermissionManager = {
-  checkPermission,
-  async requestPermission(name) {
+async function requestSystemStatus(name: PermissionName): Promise<PermissionStatus> {
+  if (name === 'notifications') return combineStatuses([(await requestNotifications(['alert', 'sound'])).status]);
+  return combineStatuses(Object.values(await requestMultiple(getSystemPermissions(name))));
+}
+
+/** Android's check does not tell a denied permission from one never requested, so an empty file records each denial. */
+export function createPermissionManager(fileStorage: FileStorage): PermissionManager {
+  const getDenialPath = (name: PermissionName) => `${fileStorage.documentsDirectory}/denied-permissions/${name}`;
+
+  async function checkPermission(name: PermissionName): Promise<PermissionStatus> {
+    const status = await checkSystemStatus(name);
+    if (Platform.OS !== 'android') return status;
+    if (status !== 'granted') return (await fileStorage.getFileSize(getDenialPath(name))) === null ? status : 'denied';
+    // Concurrent checks can delete the same file, and the later deletion then rejects.
+    await fileStorage.deletePath(getDenialPath(name)).catch(() => undefined);
+    return status;
+  }
+
+  async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
     // After a grant of approximate location, a request would prompt again on Android for the precise one.
-    if ((await checkPermission(name)) === 'granted') return 'granted';
-    const statuses =
-      name === 'notifications'
-        ? [(await requestNotifications(['alert', 'sound'])).status]
-        : Object.values(await requestMultiple(getSystemPermissions(name)));
-    return combineStatuses(statuses) === 'granted' ? 'granted' : 'denied';
-  },
-  openSettings: () => openSettings('application'),
-};
+    if ((await checkSystemStatus(name)) === 'granted' || (await requestSystemStatus(name)) === 'granted') {
+      return 'granted';
+    }
+    // If the write fails, the permission is only reported as requestable again.
+    if (Platform.OS === 'android') await fileStorage.writeText(getDenialPath(name), '').catch(() => undefined);
+    return 'denied';
+  }
+
+  return { checkPermission, requestPermission, openSettings: () => openSettings('application') };
+}
