@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { insertRound } from './builders/rounds';
 import { createTestDependencies } from './createTestDependencies';
-import { openTab, pressButton, renderApp, runInteraction } from './renderApp';
+import { openTab, pressButton, renderApp } from './renderApp';
 
 /** Inserts a round with `stops` (see `insertRound`) and opens it. Returns the dependencies. */
 export async function openRound(stops, adapterOverrides = {}) {
@@ -12,12 +12,6 @@ export async function openRound(stops, adapterOverrides = {}) {
   await pressButton(/Bologna centre/);
   await screen.findByRole('button', { name: 'Add customers' });
   return dependencies;
-}
-
-/** Unlike `pressButton`, does not await the handler, which stays pending until the dialog that it opens is answered. */
-export async function pressDialogTrigger(name) {
-  const button = await screen.findByRole('button', { name });
-  await runInteraction(() => void fireEvent.press(button));
 }
 
 function getTextContent(element) {

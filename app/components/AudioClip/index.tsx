@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -9,6 +8,7 @@ import { type ColorName, RADII, SIZES, SPACING, useColors } from '@/config/theme
 import { useAudioPlayback } from '@/context/AudioPlaybackContext';
 import { type Attachment, formatDuration } from '@/domain/event';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useLeaveEffect } from '@/hooks/useLeaveEffect';
 
 interface PlaybackTrackProps {
   /** From 0 to 1. */
@@ -53,7 +53,6 @@ interface AudioClipProps {
 export function AudioClip({ attachment, background, isDisabled, children }: AudioClipProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const navigation = useNavigation();
   const audioPlayback = useAudioPlayback();
   const playback = audioPlayback.playback?.mediaPath === attachment.path ? audioPlayback.playback : null;
   const isPlaying = playback !== null && !playback.isPaused;
@@ -64,16 +63,9 @@ export function AudioClip({ attachment, background, isDisabled, children }: Audi
     audioPlayback.seekPlayback(progress * durationSec * 1000)
   );
 
-  const stopOwnPlayback = useEffectEvent(() => {
+  useLeaveEffect(() => {
     if (playback) audioPlayback.stopPlayback();
   });
-  useEffect(() => {
-    const unsubscribe = navigation.addListener('blur', () => stopOwnPlayback());
-    return () => {
-      unsubscribe();
-      stopOwnPlayback();
-    };
-  }, [navigation]);
 
   return (
     <View style={[LAYOUT.row, styles.clip, { backgroundColor: colors[background] }]}>

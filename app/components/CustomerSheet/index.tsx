@@ -1,54 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { BottomSheetModal } from '@/components/BottomSheetModal';
 import { CardRow } from '@/components/CardRow';
-import { EmptyListView, NoMatchView } from '@/components/EmptyListView';
+import { CustomerSearchList } from '@/components/CustomerSearchList';
 import { InitialsAvatar } from '@/components/InitialsAvatar';
-import { PagedList } from '@/components/PagedList';
-import { SearchField } from '@/components/SearchField';
-import { LAYOUT } from '@/config/layout';
 import type { Customer } from '@/domain/customer';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useListCustomersInfiniteQuery } from '@/store/customerApi';
-
-function CustomerChoices({ onSelect }: { onSelect(customer: Customer): void }) {
-  const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText);
-  const customersQuery = useListCustomersInfiniteQuery(query);
-  return (
-    <>
-      <View style={LAYOUT.controls}>
-        <SearchField value={searchText} placeholder={t('customers.searchPlaceholder')} onChange={setSearchText} />
-      </View>
-      <PagedList
-        query={customersQuery}
-        renderItem={(customer) => (
-          <CardRow
-            title={customer.businessName}
-            subtitle={customer.city}
-            leading={<InitialsAvatar name={customer.businessName} />}
-            onPress={() => onSelect(customer)}
-          />
-        )}
-        emptyView={
-          query ? (
-            <NoMatchView onClear={() => setSearchText('')} />
-          ) : (
-            <EmptyListView
-              icon="account-group-outline"
-              title={t('customers.empty.title')}
-              message={t('customers.empty.message')}
-            />
-          )
-        }
-      />
-    </>
-  );
-}
 
 export function CustomerSheet({ onSelect, onDismiss }: { onSelect(customer: Customer): void; onDismiss(): void }) {
   const { t } = useTranslation();
@@ -67,11 +24,18 @@ export function CustomerSheet({ onSelect, onDismiss }: { onSelect(customer: Cust
         />
       }
     >
-      <CustomerChoices
-        onSelect={(customer) => {
-          onDismiss();
-          onSelect(customer);
-        }}
+      <CustomerSearchList
+        renderCustomer={(customer) => (
+          <CardRow
+            title={customer.businessName}
+            subtitle={customer.city}
+            leading={<InitialsAvatar name={customer.businessName} />}
+            onPress={() => {
+              onDismiss();
+              onSelect(customer);
+            }}
+          />
+        )}
       />
     </BottomSheetModal>
   );

@@ -5,8 +5,8 @@ import { ActionButton } from '@/components/ActionButton';
 import { BottomSheetModal } from '@/components/BottomSheetModal';
 import { DateField } from '@/components/DateField';
 import { FormTextField } from '@/components/FormTextField';
-import { useFeedback } from '@/context/FeedbackContext';
 import { type RoundInput, roundSchema } from '@/domain/round';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 interface RoundFormSheetProps {
@@ -29,26 +29,12 @@ export function RoundFormSheet({
   onDismiss,
 }: RoundFormSheetProps) {
   const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
   const { form, submitForm, isSubmitting } = useSchemaForm(roundSchema, defaultValues, async (input) => {
     await onSubmit(input);
     onDismiss();
   });
   const { field: dateField } = useController({ control: form.control, name: 'date' });
-  const { isDirty } = form.formState;
-
-  async function confirmAndDismiss() {
-    const canDismiss =
-      !isDirty ||
-      (await requestConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (canDismiss) onDismiss();
-  }
+  const confirmAndDismiss = useDiscardPrompt(form.formState.isDirty, onDismiss);
 
   return (
     <BottomSheetModal

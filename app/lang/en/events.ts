@@ -30,8 +30,11 @@ export const events = {
     videoName: 'Video {{number}}',
     remove: 'Remove {{name}}',
     removeRecording: 'Remove recording',
-    removeRecordingTitle: 'Remove this recording?',
-    removeRecordingMessage: 'You will lose {{duration}} of audio.',
+    removal: {
+      image: { title: 'Remove this photo?', message: 'A photo taken in Orderfolio has no copy in your library.' },
+      video: { title: 'Remove this video?', message: 'A video filmed in Orderfolio has no copy in your library.' },
+      audio: { title: 'Remove this recording?', message: 'You will lose {{duration}} of audio.' },
+    },
     play: 'Play recording',
     pause: 'Pause playback',
     playbackPosition: 'Playback position',

@@ -32,8 +32,11 @@ export const events: typeof english = {
     videoName: 'Video {{number}}',
     remove: 'Rimuovi {{name}}',
     removeRecording: 'Rimuovi la registrazione',
-    removeRecordingTitle: 'Rimuovere questa registrazione?',
-    removeRecordingMessage: 'Perderai {{duration}} di audio.',
+    removal: {
+      image: { title: 'Rimuovere questa foto?', message: 'Una foto scattata in Orderfolio non resta nella galleria.' },
+      video: { title: 'Rimuovere questo video?', message: 'Un video girato in Orderfolio non resta nella galleria.' },
+      audio: { title: 'Rimuovere questa registrazione?', message: 'Perderai {{duration}} di audio.' },
+    },
     play: 'Ascolta la registrazione',
     pause: 'Metti in pausa l’ascolto',
     playbackPosition: 'Punto di ascolto',

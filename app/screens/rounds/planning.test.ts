@@ -3,7 +3,7 @@ import { insertCustomer } from '../../../test/builders/customers';
 import { insertRound } from '../../../test/builders/rounds';
 import { createTestDependencies } from '../../../test/createTestDependencies';
 import { fillField, openTab, pressButton, renderApp, runInteraction } from '../../../test/renderApp';
-import { expectStops, openRound, pressDialogTrigger } from '../../../test/roundScreen';
+import { expectStops, openRound } from '../../../test/roundScreen';
 
 let dependencies;
 
@@ -62,7 +62,7 @@ describe('form', () => {
     await openRoundsTab();
     await pressButton('Plan your first round');
     await fillField('Name', 'Modena');
-    await pressDialogTrigger('Close');
+    await pressButton('Close');
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });

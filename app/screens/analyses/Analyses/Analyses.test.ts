@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { saveEventKind } from '@/services/eventKinds';
 import { insertCustomer } from '../../../../test/builders/customers';
+import { insertEvent } from '../../../../test/builders/events';
 import { insertOrder } from '../../../../test/builders/orders';
+import { insertSupplier } from '../../../../test/builders/suppliers';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
 import { fillField, openTab, pressButton, renderApp } from '../../../../test/renderApp';
 
@@ -56,6 +59,65 @@ test('applies the radius after Retry finds a position', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('No customers match')).toBeOnTheScreen();
+});
+
+test('disables the distance filter after a denial on another tab', async () => {
+  await openAnalyses();
+  await openTab('Customers');
+  dependencies.permissionManager.statuses.location = 'denied';
+
+  await openTab('Analyses');
+
+  expect(await screen.findByRole('button', { name: /Any distance/ })).toBeDisabled();
+});
+
+test('measures from the new position when the tab is opened again', async () => {
+  await insertCustomer(dependencies, { businessName: 'Caffè Milano', pin: { lat: 45, lon: 9, isApproximate: false } });
+  await openAnalyses();
+  await limitDistance();
+  await screen.findByText('No customers match');
+  await openTab('Customers');
+  dependencies.locationProvider.position = { lat: 45, lon: 9 };
+
+  await openTab('Analyses');
+
+  expect(await screen.findByText('1 customer')).toBeOnTheScreen();
+});
+
+test('clears the filters that match no customer', async () => {
+  await openAnalyses();
+  await limitDistance();
+
+  await pressButton('Clear filters');
+
+  expect(await screen.findByText('1 customer')).toBeOnTheScreen();
+});
+
+test('does not say "No orders yet" of a customer who only lacks orders from the chosen supplier', async () => {
+  await insertOrder(dependencies, { customerId });
+  await insertSupplier(dependencies, { name: 'Cantina Nuova' });
+  await openAnalyses();
+
+  await pressButton('Supplier');
+  await pressButton('Cantina Nuova');
+
+  expect(await screen.findByText('No orders from this supplier')).toBeOnTheScreen();
+});
+
+test('stops filtering by a kind that has been deleted', async () => {
+  await insertEvent(dependencies, { customerId });
+  await saveEventKind(dependencies, { id: 'tasting', name: 'Tasting' });
+  await openAnalyses();
+  await pressButton('Events by kind', 'radio');
+  await pressButton('Kind');
+  await pressButton('Tasting');
+  await screen.findByText('No customers match');
+
+  await openTab('Settings');
+  for (const name of [/Event kinds/, 'Tasting', 'Delete kind', 'Delete', 'Back']) await pressButton(name);
+  await openTab('Analyses');
+
+  expect(await screen.findByText('1 customer')).toBeOnTheScreen();
 });
 
 test('says when the last date comes from a draft', async () => {

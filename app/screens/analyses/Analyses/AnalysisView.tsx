@@ -9,42 +9,51 @@ import { QueryView } from '@/components/QueryView';
 import { SPACING } from '@/config/theme';
 import type { AnalysisSort } from '@/domain/analysis';
 import { usePosition } from '@/hooks/usePosition';
+import { useToday } from '@/hooks/useToday';
 import { CriteriaChips } from './CriteriaChips';
 import { DistanceFilter } from './DistanceFilter';
 import { ResultHeading } from './ResultHeading';
 import { ResultRow } from './ResultRow';
 import { RoundSelection } from './RoundSelection';
 import { TypeTiles } from './TypeTiles';
-import { type Criteria, DEFAULT_CRITERIA } from './criteria';
+import { buildAnalysis, CLEARED_FILTERS, hasFilters } from './criteria';
 import { useAnalysisResults } from './useAnalysisResults';
+import { useCriteria } from './useCriteria';
 
 export function AnalysisView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const location = usePosition({ shouldReadOnMount: true });
-  const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
+  const today = useToday();
+  const [criteria, changeCriteria] = useCriteria();
   const [radiusKm, setRadiusKm] = useState<number | null>(null);
   const [preferredSort, setPreferredSort] = useState<AnalysisSort>('date');
   const [isSelecting, setIsSelecting] = useState(false);
   const sort = location.position ? preferredSort : 'date';
-  const query = useAnalysisResults(criteria, { position: location.position, radiusKm, sort });
+  const query = useAnalysisResults(buildAnalysis(criteria, today), { position: location.position, radiusKm, sort });
   const { results = [], excludedCount = 0, type = criteria.type } = query.data ?? {};
   const closeSelection = useCallback(() => setIsSelecting(false), []);
-  const changeCriteria = (changes: Partial<Criteria>) => setCriteria({ ...criteria, ...changes });
+  const context = { type, today, hasSupplier: criteria.supplierId !== undefined };
+  const canClearFilters = hasFilters(criteria) || (radiusKm !== null && location.position !== null);
+
+  function clearFilters() {
+    changeCriteria(CLEARED_FILTERS);
+    setRadiusKm(null);
+  }
 
   function changeSort(nextSort: AnalysisSort) {
     setPreferredSort(nextSort);
     if (nextSort === 'distance' && !location.position) location.requestPosition();
   }
 
-  if (isSelecting) return <RoundSelection results={results} type={type} onClose={closeSelection} />;
+  if (isSelecting) return <RoundSelection results={results} context={context} onClose={closeSelection} />;
   return (
     <CardList
       items={results}
       renderItem={(result) => (
         <ResultRow
           result={result}
-          type={type}
+          context={context}
           onPress={() => navigation.navigate('CustomerDetail', { customerId: result.id })}
         />
       )}
@@ -71,7 +80,12 @@ export function AnalysisView() {
                     icon="account-search-outline"
                     tone="neutral"
                     title={t('analyses.noResults.title')}
-                    message={t('analyses.noResults.message')}
+                    message={t(canClearFilters ? 'analyses.noResults.filteredMessage' : 'analyses.noResults.message')}
+                    action={
+                      canClearFilters
+                        ? { label: t('analyses.noResults.clear'), variant: 'secondary', onPress: clearFilters }
+                        : undefined
+                    }
                   />
                 )}
               </QueryView>

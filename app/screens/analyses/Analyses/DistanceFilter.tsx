@@ -7,11 +7,10 @@ import { NoticeBanner } from '@/components/NoticeBanner';
 import { Touchable } from '@/components/Touchable';
 import { LAYOUT } from '@/config/layout';
 import { RADII, SIZES, SPACING, useColors } from '@/config/theme';
-import { useAdapters } from '@/context/AdaptersContext';
 import { radiusSchema } from '@/domain/analysis';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { usePosition } from '@/hooks/usePosition';
+import { useSettingsAction } from '@/hooks/useSettingsAction';
 import { NumberSheet } from './NumberSheet';
 
 const DEFAULT_RADIUS_KM = 10;
@@ -23,22 +22,17 @@ interface DistanceFilterProps {
   onChange(radiusKm: number | null): void;
 }
 
-export function DistanceFilter({
-  location: { status, position, requestPosition },
-  radiusKm,
-  onChange,
-}: DistanceFilterProps) {
+export function DistanceFilter({ location: { status, requestPosition }, radiusKm, onChange }: DistanceFilterProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatDistance } = useFormatter();
-  const { permissionManager } = useAdapters();
+  const settingsAction = useSettingsAction();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [openSettings] = useAsyncAction(() => permissionManager.openSettings());
   const isActive = radiusKm !== null && status !== 'denied';
 
   function applyRadius(nextRadiusKm: number) {
     onChange(nextRadiusKm);
-    if (!position) requestPosition();
+    requestPosition();
   }
 
   function removeRadius() {
@@ -65,11 +59,7 @@ export function DistanceFilter({
         </AppText>
       </Touchable>
       {status === 'denied' && (
-        <NoticeBanner
-          icon="crosshairs-off"
-          message={t('analyses.locationDenied')}
-          action={{ label: t('permissions.openSettings'), onPress: openSettings }}
-        />
+        <NoticeBanner icon="crosshairs-off" message={t('analyses.locationDenied')} action={settingsAction} />
       )}
       {status === 'unavailable' && (
         <NoticeBanner

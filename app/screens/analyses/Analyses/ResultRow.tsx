@@ -2,31 +2,37 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { CardRow } from '@/components/CardRow';
-import { Icon } from '@/components/Icon';
 import { InitialsAvatar } from '@/components/InitialsAvatar';
+import { SelectionMark } from '@/components/SelectionMark';
 import { type AnalysisResult, type AnalysisType, convertActivityToDate } from '@/domain/analysis';
-import { parseCalendarDate } from '@/domain/calendarDate';
+import { type CalendarDate, parseCalendarDate } from '@/domain/calendarDate';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useToday } from '@/hooks/useToday';
 import { joinDefined } from '@/utils/joinDefined';
+
+export interface ResultContext {
+  type: AnalysisType;
+  today: CalendarDate;
+  /** The analysis covers the orders of one supplier only. */
+  hasSupplier: boolean;
+}
 
 interface ResultRowProps {
   result: AnalysisResult;
-  type: AnalysisType;
+  context: ResultContext;
   /** Undefined outside selection mode. */
   isSelected?: boolean;
   onPress(): void;
 }
 
-export function ResultRow({ result, type, isSelected, onPress }: ResultRowProps) {
+export function ResultRow({ result, context, isSelected, onPress }: ResultRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatDistance } = useFormatter();
-  const today = useToday();
+  const { type, today, hasSupplier } = context;
   const { businessName, lastActivity, isFromDraft, distanceKm, pin } = result;
   const source = type === 'noOrders' || type === 'ordered' ? 'order' : 'event';
 
   function describeActivity(): string {
-    if (!lastActivity) return t(`analyses.noActivity.${source}`);
+    if (!lastActivity) return t(`analyses.noActivity.${source === 'order' && hasSupplier ? 'supplierOrder' : source}`);
     const date = convertActivityToDate(lastActivity);
     const count = differenceInCalendarDays(parseCalendarDate(today), parseCalendarDate(date));
     return joinDefined([
@@ -49,13 +55,7 @@ export function ResultRow({ result, type, isSelected, onPress }: ResultRowProps)
               {joinDefined([pin?.isApproximate && '≈', formatDistance(distanceKm)], ' ')}
             </AppText>
           )}
-          {isSelected !== undefined && (
-            <Icon
-              name={isSelected ? 'check-circle' : 'circle-outline'}
-              size={24}
-              color={isSelected ? 'primary' : 'secondaryText'}
-            />
-          )}
+          {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
         </>
       }
       onPress={onPress}

@@ -8,22 +8,22 @@ import { PlanRoundSheet } from '@/components/PlanRoundSheet';
 import { SectionHeading } from '@/components/SectionHeading';
 import { LAYOUT } from '@/config/layout';
 import { SPACING, useColors } from '@/config/theme';
-import type { AnalysisResult, AnalysisType } from '@/domain/analysis';
+import type { AnalysisResult } from '@/domain/analysis';
 import { useBackHandler } from '@/hooks/useBackHandler';
-import { ResultRow } from './ResultRow';
+import { type ResultContext, ResultRow } from './ResultRow';
 
 // About a working day of visits.
 const PRESELECTED_COUNT = 8;
 
 interface RoundSelectionProps {
   results: AnalysisResult[];
-  type: AnalysisType;
+  context: ResultContext;
   /** Must keep its identity between renders. */
   onClose(): void;
 }
 
 /** Chooses the results that become the stops of a new round. It closes when the tab loses focus. */
-export function RoundSelection({ results, type, onClose }: RoundSelectionProps) {
+export function RoundSelection({ results, context, onClose }: RoundSelectionProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const [selectedIds, setSelectedIds] = useState(() => results.slice(0, PRESELECTED_COUNT).map(({ id }) => id));
@@ -54,7 +54,7 @@ export function RoundSelection({ results, type, onClose }: RoundSelectionProps) 
         renderItem={(result) => (
           <ResultRow
             result={result}
-            type={type}
+            context={context}
             isSelected={selectedIds.includes(result.id)}
             onPress={() => toggleCustomer(result.id)}
           />

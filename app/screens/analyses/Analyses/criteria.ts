@@ -20,6 +20,19 @@ export interface CriteriaProps {
 
 export const DEFAULT_CRITERIA: Criteria = { type: 'noOrders', dayCount: 60, period: 'last90Days' };
 
+export const CLEARED_FILTERS = { supplierId: undefined, category: undefined, product: undefined, kindId: undefined };
+
+/** Returns whether an optional criterion of the current type is set. */
+export function hasFilters({ type, supplierId, category, product, kindId }: Criteria): boolean {
+  const filtersByType = {
+    noOrders: [supplierId],
+    noEvents: [],
+    ordered: [supplierId, category, product],
+    events: [kindId],
+  };
+  return filtersByType[type].some(Boolean);
+}
+
 export function buildAnalysis(criteria: Criteria, today: CalendarDate): Analysis {
   const { type, dayCount, supplierId, category, product, kindId } = criteria;
   const dateRange = resolvePeriod(criteria.period, today);

@@ -1,13 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { buildAnalysisResults, type ResultOptions } from '@/domain/analysis';
-import { useToday } from '@/hooks/useToday';
+import { type Analysis, buildAnalysisResults, type ResultOptions } from '@/domain/analysis';
 import { useRunAnalysisQuery } from '@/store/analysisApi';
-import { buildAnalysis, type Criteria } from './criteria';
 
 /** While new criteria load, `data` holds the previous results and their `type`. */
-export function useAnalysisResults(criteria: Criteria, { position, radiusKm, sort }: ResultOptions) {
-  const analysis = buildAnalysis(criteria, useToday());
+export function useAnalysisResults(analysis: Analysis, { position, radiusKm, sort }: ResultOptions) {
   // A skipped query keeps its last data, so changes made on other screens do not run the analysis again until it shows.
   const { data, error, refetch } = useRunAnalysisQuery(analysis, { skip: !useIsFocused() });
   const outcome = useMemo(

@@ -3,21 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AddToRoundSheet } from '@/components/AddToRoundSheet';
-import { EventTimeline } from '@/components/EventTimeline';
 import { QueryScreen } from '@/components/QueryView';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
 import { TitleBar } from '@/components/TitleBar';
 import { SPACING } from '@/config/theme';
 import type { CustomerDetail } from '@/domain/customer';
+import { useDistanceLabel } from '@/hooks/useDistanceLabel';
 import { usePosition } from '@/hooks/usePosition';
 import type { ScreenProps } from '@/navigation/types';
 import { useGetCustomerQuery } from '@/store/customerApi';
 import { joinDefined } from '@/utils/joinDefined';
-import { useDistanceLabel } from '../shared/useDistanceLabel';
 import { ContactCard } from './ContactCard';
+import { HistoryList } from './HistoryList';
 import { type HistoryTab, HistoryTabs } from './HistoryTabs';
-import { OrderHistory } from './OrderHistory';
 import { QuickActions } from './QuickActions';
 import { useContactActions } from './useContactActions';
 
@@ -78,11 +77,7 @@ function CustomerPage({ customer }: { customer: CustomerDetail }) {
           onPress={() => navigation.navigate('CustomerForm', { customerId })}
         />
       </TitleBar>
-      {selectedTab === 'orders' ? (
-        <OrderHistory customerId={customerId} header={header} />
-      ) : (
-        <EventTimeline customerId={customerId} header={header} />
-      )}
+      <HistoryList customerId={customerId} tab={selectedTab} header={header} />
       {isRoundSheetOpen && <AddToRoundSheet customerId={customerId} onDismiss={() => setIsRoundSheetOpen(false)} />}
     </Screen>
   );

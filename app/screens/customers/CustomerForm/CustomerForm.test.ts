@@ -4,7 +4,6 @@ import { insertCustomer } from '../../../../test/builders/customers';
 import { insertEvent } from '../../../../test/builders/events';
 import { insertOrder } from '../../../../test/builders/orders';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
-import { pressDialogTrigger } from '../../../../test/pressDialogTrigger';
 import { fillField, pressButton, renderApp } from '../../../../test/renderApp';
 
 const PIN = { lat: 44.5, lon: 11.3, isApproximate: false };
@@ -26,7 +25,7 @@ async function openForm() {
 async function saveField(label, text) {
   await openForm();
   await fillField(label, text);
-  await pressDialogTrigger('Save');
+  await pressButton('Save');
 }
 
 const selectStoredCustomer = () => selectCustomer(dependencies.database, customerId);
@@ -94,7 +93,7 @@ describe('deletion', () => {
     await insertOrder(dependencies, { customerId });
     await openForm();
 
-    await pressDialogTrigger('Delete customer');
+    await pressButton('Delete customer');
 
     expect(await screen.findByText(/has orders, so they can’t be deleted/)).toBeOnTheScreen();
   });
@@ -104,7 +103,7 @@ describe('deletion', () => {
     await insertEvent(dependencies, { customerId });
     await openForm();
 
-    await pressDialogTrigger('Delete customer');
+    await pressButton('Delete customer');
 
     expect(await screen.findByText(/Their 2 events will be deleted too/)).toBeOnTheScreen();
   });
@@ -112,7 +111,7 @@ describe('deletion', () => {
   test('keeps the customer when it is declined', async () => {
     await openForm();
 
-    await pressDialogTrigger('Delete customer');
+    await pressButton('Delete customer');
     await pressButton('Cancel');
 
     expect(await selectStoredCustomer()).not.toBeNull();
@@ -121,7 +120,7 @@ describe('deletion', () => {
   test('returns to the list when it is confirmed', async () => {
     await openForm();
 
-    await pressDialogTrigger('Delete customer');
+    await pressButton('Delete customer');
     await pressButton('Delete');
 
     expect(await screen.findByText('No customers yet')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheetModal } from '@/components/BottomSheetModal';
-import { useFeedback } from '@/context/FeedbackContext';
 import type { CustomerPin } from '@/domain/customer';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { PinEditor } from '../shared/PinEditor';
 
 interface PinSheetProps {
@@ -16,17 +16,11 @@ interface PinSheetProps {
 /** Edits the pin of a form that is not saved yet. */
 export function PinSheet({ city, initialPin, onSelect, onDismiss }: PinSheetProps) {
   const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
   const [isEdited, setIsEdited] = useState(false);
-
-  async function confirmAndDismiss() {
-    const discardTexts = t('common.discard', { returnObjects: true });
-    const { title, message, confirm: confirmLabel, cancel: cancelLabel } = discardTexts;
-    if (await requestConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive: true })) onDismiss();
-  }
+  const confirmAndDismiss = useDiscardPrompt(isEdited, onDismiss);
 
   return (
-    <BottomSheetModal hasList title={t('pinEditor.title')} onDismiss={isEdited ? confirmAndDismiss : onDismiss}>
+    <BottomSheetModal hasList title={t('pinEditor.title')} onDismiss={confirmAndDismiss}>
       <PinEditor
         city={city}
         initialPin={initialPin}

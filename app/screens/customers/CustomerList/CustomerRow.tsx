@@ -8,8 +8,8 @@ import { InitialsAvatar } from '@/components/InitialsAvatar';
 import { type CalendarDate, convertToCalendarDate } from '@/domain/calendarDate';
 import { type CustomerListItem, hasRecentOrder } from '@/domain/customer';
 import type { Coordinates } from '@/domain/distance';
+import { useDistanceLabel } from '@/hooks/useDistanceLabel';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useDistanceLabel } from '../shared/useDistanceLabel';
 
 interface ActivityDateProps {
   icon: IconName;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { NoticeBanner } from '@/components/NoticeBanner';
-import { useAdapters } from '@/context/AdaptersContext';
 import type { PositionStatus } from '@/hooks/usePosition';
+import { useSettingsAction } from '@/hooks/useSettingsAction';
 
 /** Explains why the list is not sorted by distance. */
 export function PositionNotice({ status, onRetry }: { status: PositionStatus; onRetry(): void }) {
   const { t } = useTranslation();
-  const { permissionManager } = useAdapters();
+  const settingsAction = useSettingsAction();
   switch (status) {
     case 'loading':
       return <NoticeBanner tone="info" icon="crosshairs-gps" message={t('customers.findingPosition')} />;
@@ -15,7 +15,7 @@ export function PositionNotice({ status, onRetry }: { status: PositionStatus; on
         <NoticeBanner
           icon="map-marker-off-outline"
           message={t('permissions.location.reason')}
-          action={{ label: t('permissions.openSettings'), onPress: () => permissionManager.openSettings() }}
+          action={settingsAction}
         />
       );
     case 'unavailable':

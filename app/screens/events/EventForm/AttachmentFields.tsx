@@ -49,10 +49,12 @@ export function AttachmentFields({ attachments, draft, recording }: AttachmentFi
     await draft.attachMedia(await pickMedia(request));
   });
 
-  async function confirmAndRemoveRecording(attachment: Attachment) {
+  async function confirmAndRemove(attachment: Attachment) {
     const isConfirmed = await requestConfirmation({
-      title: t('attachments.removeRecordingTitle'),
-      message: t('attachments.removeRecordingMessage', { duration: formatDuration(attachment.durationSec ?? 0) }),
+      title: t(`attachments.removal.${attachment.type}.title`),
+      message: t(`attachments.removal.${attachment.type}.message`, {
+        duration: formatDuration(attachment.durationSec ?? 0),
+      }),
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
@@ -88,11 +90,11 @@ export function AttachmentFields({ attachments, draft, recording }: AttachmentFi
               size={30}
               iconSize={18}
               color="secondaryText"
-              onPress={() => confirmAndRemoveRecording(attachment)}
+              onPress={() => confirmAndRemove(attachment)}
             />
           </AudioClip>
         ))}
-      <AttachmentGrid attachments={attachments} tileSize={72} onRemove={draft.removeAttachment} />
+      <AttachmentGrid attachments={attachments} tileSize={72} onRemove={confirmAndRemove} />
       {draft.isAttaching && (
         <View style={LAYOUT.row}>
           <ActivityIndicator size={16} aria-hidden />

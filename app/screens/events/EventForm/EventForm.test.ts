@@ -4,7 +4,6 @@ import { getInstantInMinutes, insertEvent } from '../../../../test/builders/even
 import { changeAppState } from '../../../../test/changeAppState';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
 import { chooseDateTime, openNewEventForm, openReminders, openTimeline } from '../../../../test/eventScreens';
-import { pressDialogTrigger } from '../../../../test/pressDialogTrigger';
 import { fillField, pressButton, waitUntilHidden } from '../../../../test/renderApp';
 
 let dependencies;
@@ -79,7 +78,7 @@ test('deletes an event after confirmation', async () => {
   await openTimeline(dependencies);
   await pressButton(/Direct visit/);
 
-  await pressDialogTrigger('Delete event');
+  await pressButton('Delete event');
   await pressButton('Delete');
 
   expect(await screen.findByText('No events yet')).toBeOnTheScreen();

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { selectUnfinishedForms } from '@/database/eventRepository';
 import { AppError } from '@/domain/errors';
 import { insertCustomer } from '../../../../test/builders/customers';
 import { changeAppState } from '../../../../test/changeAppState';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
 import { openNewEventForm, recordAudio } from '../../../../test/eventScreens';
-import { pressDialogTrigger } from '../../../../test/pressDialogTrigger';
 import { fillField, pressButton, runInteraction, waitUntilHidden } from '../../../../test/renderApp';
 
 let dependencies;
@@ -141,10 +141,28 @@ test('leaves no draft when an unchanged form closes after a cancelled camera', a
 test('leaves no files of a photo that was removed before the save', async () => {
   await attachPhoto();
   await pressButton('Remove Photo 1');
+  await pressButton('Remove');
 
   await saveForm();
 
   await expectNoFiles();
+});
+
+test('keeps a photo whose removal is cancelled', async () => {
+  await attachPhoto();
+
+  await pressButton('Remove Photo 1');
+  await pressButton('Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+});
+
+test('Video does not request the microphone on Android', async () => {
+  const replacedPlatform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  await pressButton('Video').finally(() => replacedPlatform.restore());
+
+  expect(dependencies.permissionManager.statuses).toMatchObject({ camera: 'granted', microphone: 'requestable' });
 });
 
 test.each([
@@ -154,7 +172,7 @@ test.each([
 ])('%s gives the reason and opens the settings when the %s is denied', async (buttonName, permission, reason) => {
   dependencies.permissionManager.statuses[permission] = 'denied';
 
-  await pressDialogTrigger(buttonName);
+  await pressButton(buttonName);
   expect(await screen.findByText(reason)).toBeOnTheScreen();
   await pressButton('Open settings');
 
@@ -164,7 +182,7 @@ test.each([
 test('Library gives the reason and opens the settings when it is denied', async () => {
   dependencies.mediaPicker.pickMedia = () => Promise.reject(new AppError('mediaAccessDenied', 'errorCode=permission'));
 
-  await pressDialogTrigger('Library');
+  await pressButton('Library');
   expect(await screen.findByText(/needs access to your photos/)).toBeOnTheScreen();
   await pressButton('Open settings');
 
@@ -173,7 +191,7 @@ test('Library gives the reason and opens the settings when it is denied', async 
 
 test('records once the microphone has been allowed in the settings', async () => {
   dependencies.permissionManager.statuses.microphone = 'denied';
-  await pressDialogTrigger('Audio');
+  await pressButton('Audio');
   await pressButton('Open settings');
   dependencies.permissionManager.statuses.microphone = 'granted';
 

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useFeedback } from '@/context/FeedbackContext';
 import { AppError, serializeError } from '@/domain/errors';
 import { useBackgroundEffect } from '@/hooks/useBackgroundEffect';
+import { useLeaveEffect } from '@/hooks/useLeaveEffect';
 import { usePermissionRequest } from '@/hooks/usePermissionRequest';
 import type { RecordingProgress } from '@/platform/media';
 import type { CapturedMedia } from '@/services/attachments';
@@ -55,15 +56,8 @@ export function useAudioRecording(onRecorded: (media: CapturedMedia) => Promise<
   }
 
   const interruptRecording = () => stopRecording().catch(showError);
-  const handleLeave = useEffectEvent(interruptRecording);
   useBackgroundEffect(interruptRecording);
-  useEffect(() => {
-    const unsubscribe = navigation.addListener('blur', () => handleLeave());
-    return () => {
-      unsubscribe();
-      handleLeave();
-    };
-  }, [navigation]);
+  useLeaveEffect(interruptRecording);
 
   return { status, progressListenerRef, startRecording, togglePause, stopRecording };
 }

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { saveEventKind } from '@/services/eventKinds';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
-import { pressDialogTrigger } from '../../../../test/pressDialogTrigger';
 import { fillField, openTab, pressButton, renderApp, waitUntilHidden } from '../../../../test/renderApp';
 
 beforeEach(async () => {
@@ -33,7 +32,7 @@ test('shows a duplicate name at its field', async () => {
 test('deletes a kind after confirmation', async () => {
   await pressButton('Tasting');
 
-  await pressDialogTrigger('Delete kind');
+  await pressButton('Delete kind');
   await pressButton('Delete');
 
   await waitUntilHidden('Tasting');

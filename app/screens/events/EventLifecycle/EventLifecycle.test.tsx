@@ -6,7 +6,6 @@ import { getInstantInMinutes, insertEvent } from '../../../../test/builders/even
 import { changeAppState } from '../../../../test/changeAppState';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
 import { advanceMinutes, openNewEventForm, recordAudio } from '../../../../test/eventScreens';
-import { pressDialogTrigger } from '../../../../test/pressDialogTrigger';
 import { fillField, pressButton, renderApp, runInteraction, waitUntilHidden } from '../../../../test/renderApp';
 
 let dependencies;
@@ -101,7 +100,7 @@ test('reopens a form with its notes and recording after a kill behind the camera
   await pressButton('Stop recording');
   await fillField('Notes', 'Half written');
   dependencies.mediaPicker.pickMedia = () => new Promise(() => undefined);
-  await pressDialogTrigger('Photo');
+  await pressButton('Photo');
   screen.unmount();
 
   launchApp();

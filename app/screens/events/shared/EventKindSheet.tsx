@@ -7,6 +7,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { useFeedback } from '@/context/FeedbackContext';
 import { type EventKind, eventKindSchema } from '@/domain/eventKind';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useEventKindName } from '@/hooks/useEventKindName';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useDeleteEventKindMutation, useSaveEventKindMutation } from '@/store/eventApi';
@@ -31,6 +32,7 @@ export function EventKindSheet({ kind, onSaved, onDismiss }: EventKindSheetProps
     onDismiss();
     onSaved?.(kindId);
   });
+  const confirmAndDismiss = useDiscardPrompt(form.formState.isDirty, onDismiss);
   const [confirmAndDelete] = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('eventKinds.deleteTitle', { name: initialName }),
@@ -46,7 +48,7 @@ export function EventKindSheet({ kind, onSaved, onDismiss }: EventKindSheetProps
   return (
     <BottomSheetModal
       title={t(kind ? 'eventKinds.rename' : 'eventKinds.new')}
-      onDismiss={onDismiss}
+      onDismiss={confirmAndDismiss}
       footer={
         <ActionRow
           primary={{ label: t('common.save'), isBusy: isSubmitting, onPress: submitForm }}

@@ -4,16 +4,17 @@ import { useAdapters } from '@/context/AdaptersContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { usePermissionRequest } from '@/hooks/usePermissionRequest';
+import { useSettingsAction } from '@/hooks/useSettingsAction';
 import { useGetReminderAccessQuery, useReconcileRemindersMutation } from '@/store/reminderApi';
 
 /** Names the system setting that blocks or delays reminders. Renders nothing when there is none. */
 export function ReminderAccessNotice() {
   const { t } = useTranslation();
-  const { permissionManager, notificationScheduler } = useAdapters();
+  const { notificationScheduler } = useAdapters();
   const requestPermission = usePermissionRequest();
   const { data: access, refetch } = useGetReminderAccessQuery(undefined, { refetchOnMountOrArgChange: true });
   const [reconcileReminders] = useReconcileRemindersMutation();
-  const [openSettings] = useAsyncAction(() => permissionManager.openSettings());
+  const settingsAction = useSettingsAction();
   const [openAlarmSettings] = useAsyncAction(() => notificationScheduler.openExactAlarmSettings());
   const [allowNotifications] = useAsyncAction(async () => {
     if (await requestPermission('notifications')) await reconcileReminders().unwrap();
@@ -25,7 +26,7 @@ export function ReminderAccessNotice() {
   if (access.permissionStatus !== 'granted') {
     const action =
       access.permissionStatus === 'denied'
-        ? { label: t('permissions.openSettings'), onPress: openSettings }
+        ? settingsAction
         : { label: t('reminders.allowNotifications'), onPress: allowNotifications };
     return <NoticeBanner icon="bell-off-outline" message={t('reminders.notificationsOff')} action={action} />;
   }

@@ -1,27 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ActionFooter } from '@/components/ActionFooter';
 import { CardRow } from '@/components/CardRow';
-import { EmptyListView, NoMatchView } from '@/components/EmptyListView';
-import { Icon } from '@/components/Icon';
+import { CustomerSearchList } from '@/components/CustomerSearchList';
 import { InitialsAvatar } from '@/components/InitialsAvatar';
-import { PagedList } from '@/components/PagedList';
 import { QueryScreen } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
+import { SelectionMark } from '@/components/SelectionMark';
 import { StatusBadge } from '@/components/StatusBadge';
 import { TitleBar } from '@/components/TitleBar';
-import { LAYOUT } from '@/config/layout';
 import { useFeedback } from '@/context/FeedbackContext';
 import type { Customer } from '@/domain/customer';
 import { MAX_STOP_COUNT, type RoundWithStops } from '@/domain/round';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { ScreenProps } from '@/navigation/types';
-import { useListCustomersInfiniteQuery } from '@/store/customerApi';
 import { useAddStopsMutation, useGetRoundQuery } from '@/store/roundApi';
 import { joinDefined } from '@/utils/joinDefined';
 
@@ -29,9 +23,6 @@ function CustomerPicker({ round }: { round: RoundWithStops }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showMessage } = useFeedback();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText);
-  const customersQuery = useListCustomersInfiniteQuery(query);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const liftDiscardGuard = useDiscardGuard(selectedIds.length > 0);
   const [addStops] = useAddStopsMutation();
@@ -62,13 +53,7 @@ function CustomerPicker({ round }: { round: RoundWithStops }) {
         {...rowProps}
         isChecked={isSelected}
         isHighlighted={isSelected}
-        trailing={
-          <Icon
-            name={isSelected ? 'check-circle' : 'circle-outline'}
-            size={24}
-            color={isSelected ? 'primary' : 'secondaryText'}
-          />
-        }
+        trailing={<SelectionMark isSelected={isSelected} />}
         onPress={() => toggleCustomer(id)}
       />
     );
@@ -77,31 +62,14 @@ function CustomerPicker({ round }: { round: RoundWithStops }) {
   return (
     <Screen>
       <TitleBar variant="close" title={t('rounds.picker.title')} subtitle={round.name} />
-      <View style={LAYOUT.controls}>
-        <SearchField value={searchText} placeholder={t('customers.searchPlaceholder')} onChange={setSearchText} />
-      </View>
-      <View style={LAYOUT.fill}>
-        <PagedList
-          query={customersQuery}
-          renderItem={renderCustomer}
-          emptyView={
-            query ? (
-              <NoMatchView onClear={() => setSearchText('')} />
-            ) : (
-              <EmptyListView
-                icon="account-group-outline"
-                title={t('customers.empty.title')}
-                message={t('customers.empty.message')}
-                action={{
-                  icon: 'plus',
-                  label: t('customers.new'),
-                  onPress: () => navigation.navigate('CustomerForm', {}),
-                }}
-              />
-            )
-          }
-        />
-      </View>
+      <CustomerSearchList
+        renderCustomer={renderCustomer}
+        emptyAction={{
+          icon: 'plus',
+          label: t('customers.new'),
+          onPress: () => navigation.navigate('CustomerForm', {}),
+        }}
+      />
       <ActionFooter
         primary={{
           label:

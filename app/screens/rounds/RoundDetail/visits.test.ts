@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPin } from '../../../../test/builders/rounds';
 import { pressButton } from '../../../../test/renderApp';
-import { openRound, pressDialogTrigger } from '../../../../test/roundScreen';
+import { openRound } from '../../../../test/roundScreen';
 
 const EXACT_STOP = { name: 'Bar Roma', pin: buildPin(0) };
 const APPROXIMATE_STOP = { name: 'Bar Roma', pin: buildPin(0, true) };
@@ -81,6 +81,6 @@ test('"Use my position" explains a denied permission', async () => {
   const { permissionManager } = await openRound([APPROXIMATE_STOP]);
   permissionManager.statuses.location = 'denied';
   await pressButton('Visited');
-  await pressDialogTrigger('Use my position');
+  await pressButton('Use my position');
   expect(await screen.findByText('Location access is off')).toBeOnTheScreen();
 });

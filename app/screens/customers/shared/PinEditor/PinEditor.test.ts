@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { selectCustomerPage } from '@/database/customerRepository';
 import { insertCustomer } from '../../../../../test/builders/customers';
 import { createTestDependencies } from '../../../../../test/createTestDependencies';
-import { pressDialogTrigger } from '../../../../../test/pressDialogTrigger';
 import { fillField, pressButton, renderApp, runInteraction } from '../../../../../test/renderApp';
 
 let dependencies;
@@ -88,7 +87,7 @@ describe('Locate in the customer form', () => {
     await pressButton('Done');
     await fillField('City', 'Modena');
 
-    await pressDialogTrigger('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Is the pin still right?')).toBeOnTheScreen();
   });
@@ -97,7 +96,7 @@ describe('Locate in the customer form', () => {
     await locateCity('Milano');
     await fillField('Coordinates', '45.5, 9.2');
 
-    await pressDialogTrigger('Close');
+    await pressButton('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -173,7 +172,7 @@ describe('the pin screen without a Maps key', () => {
   test('offers the system settings when location is denied', async () => {
     dependencies.permissionManager.statuses.location = 'denied';
 
-    await pressDialogTrigger('Use my position');
+    await pressButton('Use my position');
     await pressButton('Open settings');
 
     expect(dependencies.permissionManager.openSettingsCount).toBe(1);

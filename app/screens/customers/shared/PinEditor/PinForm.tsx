@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionFooter } from '@/components/ActionFooter';
+import { FormScrollView } from '@/components/FormScrollView';
 import { PinMap } from '@/components/PinMap';
 import { TextField } from '@/components/TextField';
 import { LAYOUT } from '@/config/layout';
@@ -61,7 +62,7 @@ export function PinForm({ initialPin, notice, submitLabel, onEdit, onSubmit }: P
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[LAYOUT.scrollContent, styles.growing]}>
+      <FormScrollView contentContainerStyle={[LAYOUT.scrollContent, styles.growing]}>
         {notice}
         <View style={[styles.mapArea, PinMapView && styles.growing]}>
           <PinMap
@@ -81,7 +82,7 @@ export function PinForm({ initialPin, notice, submitLabel, onEdit, onSubmit }: P
           error={isErrorVisible ? t('pinEditor.invalidCoordinates') : undefined}
           onChangeText={changeText}
         />
-      </ScrollView>
+      </FormScrollView>
       <ActionFooter
         secondary={{
           icon: 'crosshairs-gps',

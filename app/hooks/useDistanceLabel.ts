@@ -1,6 +1,6 @@
 import type { CustomerPin } from '@/domain/customer';
 import { calculateDistanceKm, type Coordinates } from '@/domain/distance';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from './useFormatter';
 
 /** Returns the distance from `position` to `pin`, or null when either is unknown. */
 export function useDistanceLabel(position: Coordinates | null, pin: CustomerPin | null): string | null {

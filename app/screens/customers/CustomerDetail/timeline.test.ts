@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { insertCustomer } from '../../../test/builders/customers';
-import { buildAttachment, insertEvent } from '../../../test/builders/events';
-import { createTestDependencies } from '../../../test/createTestDependencies';
-import { openTimeline } from '../../../test/eventScreens';
-import { pressButton, runInteraction } from '../../../test/renderApp';
+import { insertCustomer } from '../../../../test/builders/customers';
+import { buildAttachment, insertEvent } from '../../../../test/builders/events';
+import { createTestDependencies } from '../../../../test/createTestDependencies';
+import { openTimeline } from '../../../../test/eventScreens';
+import { pressButton, runInteraction } from '../../../../test/renderApp';
 
 let dependencies;
 let player;
