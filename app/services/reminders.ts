@@ -58,12 +58,13 @@ async function updateSystemSchedule(dependencies: Dependencies): Promise<string[
 
 /**
  * Makes the system's schedule match the database, without prompting. If the system refuses, the reminders are flagged
- * as not scheduled until the next run. Resolves with whether any flag changed.
+ * as not scheduled until the next run. Resolves with whether any flag changed. Never rejects, because callers run it
+ * after their own commit, and the next launch or foreground repeats it.
  */
 export function reconcileReminders(dependencies: Dependencies): Promise<boolean> {
   return reconciliationMutex.runExclusive(async () => {
     const scheduledIds = await updateSystemSchedule(dependencies).catch(() => []);
-    return updateNotificationIds(dependencies.database, scheduledIds);
+    return updateNotificationIds(dependencies.database, scheduledIds).catch(() => false);
   });
 }
 
