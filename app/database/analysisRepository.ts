@@ -5,6 +5,8 @@ import type { SqlExecutor } from './database';
 import { PRODUCT_LIST_COLUMNS } from './productRepository';
 import { buildSearchConditions, combineConditions, type Condition, type Page } from './sql';
 
+const MATCH_COLUMNS = 'id, business_name, lat, lon, is_pin_approximate, last_activity, is_from_draft';
+
 type MatchTuple = [
   id: string,
   businessName: string,
@@ -27,8 +29,9 @@ function buildOrderActivity({ supplierId, category, productId }: OrderCriteria, 
     supplierId && ['+supplier_id = ?', supplierId],
     dateRange && ['+order_date BETWEEN ? AND ?', dateRange.startDate, dateRange.endDate],
     productId && ['id IN (SELECT order_id FROM order_lines WHERE product_id = ?)', productId],
+    // A category is in too many orders to look each one up, so here too the unary plus keeps the scan by customer.
     category && [
-      'id IN (SELECT order_id FROM order_lines WHERE product_id IN (SELECT id FROM products WHERE category = ?))',
+      '+id IN (SELECT order_id FROM order_lines WHERE product_id IN (SELECT id FROM products WHERE category = ?))',
       category,
     ],
   ]);
@@ -80,14 +83,13 @@ function buildAnalysisSql(analysis: Analysis): [activity: Condition, match: Cond
 export async function selectAnalysisMatches(executor: SqlExecutor, analysis: Analysis): Promise<AnalysisMatch[]> {
   const [[activitySql, ...activityParams], [matchSql, ...matchParams]] = buildAnalysisSql(analysis);
   const direction = isInactivityAnalysis(analysis.type) ? 'ASC' : 'DESC';
-  // One JSON value crosses from the driver far faster than thousands of rows.
+  // One JSON value crosses from the driver far faster than thousands of rows. The aggregate keeps the order of its
+  // subquery, which sorts faster than an ORDER BY inside the aggregate.
   const [{ json }] = await executor.execute<{ json: string }>(
-    `SELECT json_group_array(
-       json_array(id, business_name, lat, lon, is_pin_approximate, last_activity, is_from_draft)
-       ORDER BY last_activity ${direction} NULLS LAST, search_text
-     ) AS json
-     FROM customers LEFT JOIN (${activitySql}) ON customer_id = id
-     WHERE ${matchSql}`,
+    `SELECT json_group_array(json_array(${MATCH_COLUMNS})) AS json FROM (
+       SELECT ${MATCH_COLUMNS} FROM customers LEFT JOIN (${activitySql}) ON customer_id = id
+       WHERE ${matchSql} ORDER BY last_activity ${direction} NULLS LAST, search_text
+     )`,
     [...activityParams, ...matchParams]
   );
   const tuples: MatchTuple[] = JSON.parse(json);

@@ -3,10 +3,11 @@ import { MEDIA_DIRECTORY } from '@/domain/mediaPath';
 import type { SqlExecutor } from './database';
 import { selectTableColumns, type TableColumn } from './schemaRepository';
 
-// These queries span every column named `path` or `*_path`, so a new column needs no change here. A list of paths is
-// bound as one JSON array, which has no parameter limit.
+// These queries span every column named `path` or `*_path`, so a new column needs no change here, only an index if
+// its table is large. A list of paths is bound as one JSON array, which has no parameter limit.
 
 const MAX_LISTED_FILE_COUNT = 50;
+const PATH_BATCH_SIZE = 1000;
 
 /** By table, an expression over its row `r` that names the record for the agent. */
 const OWNER_NAME_SQL: Record<string, string | undefined> = {
@@ -28,13 +29,18 @@ async function buildReferenceQuery(
     .join(' UNION ALL ');
 }
 
-/** Returns those of `mediaPaths` that no row refers to. */
+/** Returns those of `mediaPaths` that no row refers to. It works in batches, so that other queries run in between. */
 export async function selectUnreferencedPaths(executor: SqlExecutor, mediaPaths: string[]): Promise<string[]> {
-  const rows = await executor.execute<{ path: string }>(
-    `SELECT value AS path FROM json_each(?) EXCEPT SELECT path FROM (${await buildReferenceQuery(executor)})`,
-    [JSON.stringify(mediaPaths)]
-  );
-  return rows.map((row) => row.path);
+  const references = await buildReferenceQuery(executor);
+  const unreferencedPaths = new Set<string>();
+  for (let startIndex = 0; startIndex < mediaPaths.length; startIndex += PATH_BATCH_SIZE) {
+    const rows = await executor.execute<{ value: string }>(
+      `SELECT value FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM (${references}) r WHERE r.path = value)`,
+      [JSON.stringify(mediaPaths.slice(startIndex, startIndex + PATH_BATCH_SIZE))]
+    );
+    for (const { value } of rows) unreferencedPaths.add(value);
+  }
+  return Array.from(unreferencedPaths);
 }
 
 /** Returns the references to files that are not among `availablePaths`. */

@@ -2,12 +2,14 @@ import type { SqlDriver } from '@/platform/storage';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase, selectSchemaVersion } from './migrations';
 
-const DATABASE_NAME = 'orderfolio.sqlite';
+export const DATABASE_NAME = 'orderfolio.sqlite';
 
-const CONNECTION_PRAGMAS = [
+export const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',
   'PRAGMA journal_mode = WAL',
   'PRAGMA synchronous = FULL',
+  // In KiB, allocated on demand. The default of 2 MB holds none of the indexes that an import or an analysis reads.
+  'PRAGMA cache_size = -65536',
   // Android has none of the directories in which SQLite looks for temporary files.
   'PRAGMA temp_store = MEMORY',
   // A restore or an import would otherwise leave the WAL file at its peak size.

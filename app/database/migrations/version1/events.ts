@@ -35,6 +35,8 @@ export const EVENT_SCHEMA = [
     sort_index INTEGER NOT NULL
   ) STRICT`,
   'CREATE INDEX attachments_by_event ON attachments (event_id, sort_index)',
+  'CREATE INDEX attachments_by_path ON attachments (path)',
+  'CREATE INDEX attachments_by_thumbnail_path ON attachments (thumbnail_path)',
   // The input of an open event form. `id` is the id that the event has, or will have once it is saved.
   `CREATE TABLE event_drafts (
     id TEXT PRIMARY KEY,

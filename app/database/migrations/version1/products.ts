@@ -18,6 +18,9 @@ export const PRODUCT_SCHEMA = [
   ) STRICT`,
   'CREATE INDEX products_by_name ON products (supplier_id, search_text) WHERE is_archived = 0',
   'CREATE INDEX products_by_category ON products (supplier_id, category, search_text) WHERE is_archived = 0',
+  // Analyses span all suppliers and include archived products.
+  'CREATE INDEX product_ids_by_category ON products (category, id)',
+  'CREATE INDEX products_by_tech_sheet_path ON products (tech_sheet_path) WHERE tech_sheet_path IS NOT NULL',
   // source_key identifies the file that a bulk import read the image from, so that a second run skips it.
   `CREATE TABLE product_images (
     id TEXT PRIMARY KEY,
@@ -28,6 +31,8 @@ export const PRODUCT_SCHEMA = [
     source_key TEXT
   ) STRICT`,
   'CREATE INDEX product_images_by_product ON product_images (product_id, sort_index)',
+  'CREATE INDEX product_images_by_path ON product_images (path)',
+  'CREATE INDEX product_images_by_thumbnail_path ON product_images (thumbnail_path)',
   // One row per supplier: how the columns of its last price list were mapped.
   `CREATE TABLE import_mappings (
     supplier_id TEXT PRIMARY KEY REFERENCES suppliers (id) ON DELETE CASCADE,
