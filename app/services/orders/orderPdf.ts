@@ -17,12 +17,15 @@ async function buildOrderHtml(dependencies: Dependencies, order: Order): Promise
   const readMedia = (mediaPath: string) => fileStorage.readBase64(resolveMediaPath(fileStorage, mediaPath));
   const supplier = requireRecord(await selectSupplier(database, supplierId), `supplierId=${supplierId}`);
   const settings = await getSettings(dependencies);
+  // A restored backup can lack the logo's file, which must not keep a signed order from its PDF.
+  const { logoPath } = supplier;
+  const hasLogoFile = logoPath && (await fileStorage.getFileSize(resolveMediaPath(fileStorage, logoPath))) !== null;
   return renderOrderHtml({
     order: { ...order, signedAt, lines: await selectOrderLines(database, order.id) },
     supplier,
     customer: requireRecord(await selectCustomer(database, customerId), `customerId=${customerId}`),
     agent: settings,
-    logoPngBase64: supplier.logoPath && (await readMedia(supplier.logoPath)),
+    logoPngBase64: hasLogoFile ? await readMedia(logoPath) : null,
     signaturePngBase64: await readMedia(signaturePath),
     ...getLocalization(dependencies, settings),
   });
