@@ -5,7 +5,6 @@ import { getInstantInMinutes, insertEvent } from '../builders/events';
 import { insertOrder } from '../builders/orders';
 import { insertRound } from '../builders/rounds';
 import { createTestDependencies } from '../createTestDependencies';
-import { pressDialogTrigger } from '../pressDialogTrigger';
 import { fillField, openTab, pressButton, renderApp, runInteraction } from '../renderApp';
 import { createFaultInjector } from './faultInjector';
 
@@ -245,7 +244,7 @@ describe('repeated taps act once on', () => {
     test('Replace in the backup import', async () => {
       selectDocument('backup.zip', await createBackupZip(dependencies));
       await pressButtons('Import backup', 'Choose backup file');
-      await pressDialogTrigger('Replace all data');
+      await pressButton('Replace all data');
 
       await expectSingleAction({ button: 'Replace', writePattern: /^ATTACH/, destinationButton: 'New customer' });
     });
