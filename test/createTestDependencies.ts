@@ -1,8 +1,6 @@
 import { openDatabase } from '@/database/openDatabase';
 import { createFakeAdapters } from './fakes';
 
-export type TestDependencies = Awaited<ReturnType<typeof createTestDependencies>>;
-
 /** Returns the fakes and an open, migrated database. */
 export async function createTestDependencies(adapters = createFakeAdapters()) {
   return { ...adapters, database: await openDatabase(adapters.sqlDriver) };
