@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-const DELAY_MS = 120;
+// Longer than the interval between the keystrokes of fluent typing.
+const DELAY_MS = 200;
 
 /**
  * Returns `value` once it has stopped changing. Use it in place of `useDeferredValue` above a list: FlashList mutates

@@ -36,13 +36,15 @@ export function bindService<Request>(service: (dependencies: Dependencies, reque
       service(dependencies, request);
 }
 
-const PAGE_SIZE = 40;
+const FIRST_PAGE: Page = { limit: 40, offset: 0 };
+const MAX_PAGE_SIZE = 640;
 
-const FIRST_PAGE: Page = { limit: PAGE_SIZE, offset: 0 };
-
-/** The `infiniteQueryOptions` of every paged list. */
+/**
+ * The `infiniteQueryOptions` of every paged list. Pages double in size, because each one repeats the scan of its
+ * offset and an invalidation reloads all of them.
+ */
 export const PAGING_OPTIONS = {
   initialPageParam: FIRST_PAGE,
   getNextPageParam: (lastRows: unknown[], _allRows: unknown, { limit, offset }: Page): Page | undefined =>
-    lastRows.length < limit ? undefined : { limit, offset: offset + limit },
+    lastRows.length < limit ? undefined : { limit: Math.min(2 * limit, MAX_PAGE_SIZE), offset: offset + limit },
 };

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -59,6 +59,11 @@ export function CatalogBrowser({
     Math.floor(width / MIN_COLUMN_WIDTHS[catalogViewMode])
   );
   const hasProducts = supplier.productCount > 0;
+  const isBoughtBeforeFilter = Boolean(chipFilter.buyerId);
+  const renderItem = useCallback(
+    (product: ProductListItem) => renderProduct(product, catalogViewMode, isBoughtBeforeFilter),
+    [renderProduct, catalogViewMode, isBoughtBeforeFilter]
+  );
 
   function clearFilters() {
     setSearchText('');
@@ -72,7 +77,7 @@ export function CatalogBrowser({
 
   function renderEmptyView() {
     if (!hasProducts) return emptyView;
-    if (!chipFilter.buyerId || query) return <NoMatchView onClear={clearFilters} />;
+    if (!isBoughtBeforeFilter || query) return <NoMatchView onClear={clearFilters} />;
     return (
       <EmptyListView
         icon="history"
@@ -118,7 +123,7 @@ export function CatalogBrowser({
         key={catalogViewMode}
         query={productsQuery}
         numColumns={columnCount}
-        renderItem={(product) => renderProduct(product, catalogViewMode, Boolean(chipFilter.buyerId))}
+        renderItem={renderItem}
         emptyView={renderEmptyView()}
       />
     </>
