@@ -8,6 +8,9 @@ export const LAYOUT = StyleSheet.create({
   centeredText: { textAlign: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   spreadRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.gap },
+  /** A label and an amount styled with `pushedRight`, which moves below the label when both do not fit. */
+  amountRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.gap },
+  pushedRight: { marginLeft: 'auto' },
   /** Fields side by side, aligned at the top so that an error under one does not move the other. */
   fieldRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.gap },
   stack: { gap: SPACING.gap },

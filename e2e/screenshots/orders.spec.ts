@@ -87,6 +87,28 @@ test('customer without purchases', async ({ app, capture }) => {
   await capture('orders-no-purchases');
 });
 
+test('new order without lines', async ({ app, capture }) => {
+  await app.pressButton('New order');
+  await capture('orders-choose-customer');
+  await app.pressButton(/Mercato Verde/);
+  await capture('orders-choose-supplier');
+  await app.pressButton(/^Frantoio Valverde \d+ products/);
+  await app.pressButton('Review order');
+  await app.pressButton('Sign');
+  await capture('orders-no-lines');
+});
+
+test('cancelled draft', async ({ app, capture }) => {
+  await app.pressButton(/Draft$/);
+  await app.pressButton('More actions');
+  await capture('orders-menu');
+  await app.pressButton('Cancel order');
+  await capture('orders-cancel');
+  await app.pressButton('Cancel order');
+  await app.pressButton(/Panificio Aurora.*Cancelled$/);
+  await capture('orders-cancelled');
+});
+
 test('failed PDF', async ({ app, capture }) => {
   await app.setSimulator({ failingSql: 'SET pdf_path' });
   await app.pressButton(/Signed$/);

@@ -14,6 +14,8 @@ const INPUT_PRESETS = {
   decimal: { inputMode: 'decimal', selectTextOnFocus: true },
   integer: { inputMode: 'numeric', selectTextOnFocus: true },
   multiline: { multiline: true, textAlignVertical: 'top' },
+  /** Starts one line high, and grows with its text. */
+  growing: { multiline: true },
 } satisfies Record<string, TextInputProps>;
 
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
@@ -59,6 +61,7 @@ export function TextField({
         style={[
           styles.input,
           kind === 'multiline' && styles.multiline,
+          kind === 'growing' && styles.growing,
           isLarge && styles.large,
           leading !== undefined && styles.centered,
           { color: colors.text },
@@ -85,6 +88,7 @@ const styles = StyleSheet.create({
     fontSize: 15,
   },
   multiline: { minHeight: 84, paddingTop: 10, paddingBottom: 10 },
+  growing: { maxHeight: 160, paddingTop: 11, paddingBottom: 11 },
   large: { fontFamily: FONTS.bold, fontSize: 22 },
   centered: { textAlign: 'center', paddingHorizontal: 0 },
   suffix: { paddingRight: 10 },

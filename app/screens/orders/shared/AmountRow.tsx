@@ -14,11 +14,15 @@ export function AmountRow({ label, cents, currency, isTotal }: AmountRowProps) {
   const { formatMoney } = useFormatter();
   const amount = formatMoney(cents, currency);
   return (
-    <View accessible role="group" aria-label={`${label} ${amount}`} style={LAYOUT.spreadRow}>
+    <View accessible role="group" aria-label={`${label} ${amount}`} style={LAYOUT.amountRow}>
       <AppText variant={isTotal ? 'amount' : 'label'} color={isTotal ? 'text' : 'secondaryText'} style={LAYOUT.shrink}>
         {label}
       </AppText>
-      <AppText variant={isTotal ? 'largeAmount' : 'label'} weight={isTotal ? 'bold' : 'medium'}>
+      <AppText
+        variant={isTotal ? 'largeAmount' : 'label'}
+        weight={isTotal ? 'bold' : 'medium'}
+        style={LAYOUT.pushedRight}
+      >
         {amount}
       </AppText>
     </View>

@@ -29,11 +29,14 @@ export function OrderLineRow({ line, currency, onEdit }: OrderLineRowProps) {
   return (
     <CardRow
       title={line.name}
-      subtitle={describeLine(line)}
       leading={<ImageThumbnail mediaPath={line.thumbnailPath} size={44} />}
       trailing={<AppText variant="amount">{formatMoney(line.lineTotalCents, currency)}</AppText>}
       onPress={onEdit}
     >
+      {/* A subtitle would be truncated, and this text holds amounts. */}
+      <AppText variant="caption" color="secondaryText">
+        {describeLine(line)}
+      </AppText>
       {warning ? (
         <AppText variant="caption" weight="medium" color="warning">
           {warning}

@@ -24,11 +24,13 @@ export function MonthlyChart({ months, currency }: { months: MonthlySale[]; curr
 
   return (
     <Card>
-      <View style={LAYOUT.spreadRow}>
+      <View style={LAYOUT.amountRow}>
         <AppText variant="label" color="secondaryText">
           {formatDate(selectedSale.month, 'monthYear')}
         </AppText>
-        <AppText variant="amount">{formatMoney(selectedSale.subtotalCents, currency)}</AppText>
+        <AppText variant="amount" style={LAYOUT.pushedRight}>
+          {formatMoney(selectedSale.subtotalCents, currency)}
+        </AppText>
       </View>
       <View style={{ height: CHART_HEIGHT }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (

@@ -168,9 +168,11 @@ export function LineForm({
             {!isExpanded && <LinkButton label={t('orders.priceAndNote')} onPress={() => setIsExpanded(true)} />}
             <LinkButton label={t('orders.addFreeGoods')} onPress={() => submitLine(onOpenFreeGoods)} />
           </View>
-          <View style={LAYOUT.spreadRow}>
+          <View style={LAYOUT.amountRow}>
             <AppText color="secondaryText">{t('orders.lineTotal')}</AppText>
-            <AppText variant="largeAmount">{formatLineTotal()}</AppText>
+            <AppText variant="largeAmount" style={LAYOUT.pushedRight}>
+              {formatLineTotal()}
+            </AppText>
           </View>
         </>
       )}

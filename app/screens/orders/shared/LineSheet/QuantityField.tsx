@@ -39,7 +39,7 @@ export function QuantityField({ lineForm, packSize }: { lineForm: LineFormState;
       control={lineForm.control}
       name="quantity"
       kind="decimal"
-      isLarge
+      isLarge={lineForm.values.quantity.length <= 4}
       label={t('orders.quantity')}
       hint={hint}
       style={LAYOUT.fill}
