@@ -1,5 +1,6 @@
 import { expect, test } from '../support/app';
 import { openDemoProduct, readImageSize } from '../support/catalog';
+import { waitUntilStable } from '../support/waitUntilStable';
 
 async function getCenter(locator) {
   await locator.scrollIntoViewIfNeeded();
@@ -118,4 +119,16 @@ test('a 4000 px image is stored at 2048 px with a 512 px thumbnail', async ({ ap
 
   expect(await readImageSize(app.getButton('Enlarge photo 6'))).toEqual([2048, 1024]);
   expect(await readImageSize(app.getButton('Photo 6 of 6', 'radio'))).toEqual([512, 256]);
+});
+
+test('keeps the shown photo when the device rotates', async ({ app, page }) => {
+  await openDemoProduct(app);
+  await app.pressButton('Photo 5 of 5', 'radio');
+  await app.pressButton('Enlarge photo 5');
+  await waitUntilStable(page);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await waitUntilStable(page);
+
+  await expect(app.getButton('Photo 5 of 5', 'radio')).toBeChecked();
 });

@@ -35,7 +35,7 @@ export async function openCatalogImport(app) {
 }
 
 export async function selectImportSupplier(app, name) {
-  await app.pressButton('Supplier');
+  await app.pressButton('Change supplier');
   await app.pressButton(name);
 }
 

@@ -34,6 +34,8 @@ export function FormScrollView(props: Pick<ScrollViewProps, 'children' | 'conten
       {...props}
       ref={scrollViewRef}
       innerViewRef={contentRef as RefObject<View>}
+      // A keyboard can then scroll content that holds no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {

@@ -45,7 +45,7 @@ export function GroupRow({
           {value}
         </AppText>
       ) : null}
-      {trailingIcon && <Icon name={trailingIcon} color="secondaryText" />}
+      {trailingIcon && <Icon name={trailingIcon} color={color === 'primary' ? color : 'secondaryText'} />}
     </>
   );
   return onPress ? (

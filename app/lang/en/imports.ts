@@ -95,7 +95,7 @@ export const imports = {
     },
     catalog: {
       title: 'Import catalog',
-      supplier: 'Supplier',
+      supplier: 'Change supplier',
       startTitle: 'Load a price list',
       startMessage:
         'Choose the supplier’s CSV or Excel file. It needs a code and a price for each product, and you see every row before anything changes.',

@@ -26,7 +26,7 @@ export const catalog: typeof english = {
     category: 'Categoria',
     unitPrice: 'Prezzo unitario',
     unit: 'Unità',
-    unitPlaceholder: 'bottiglia, kg, cartone…',
+    unitPlaceholder: 'bottiglia, kg…',
     packSize: 'Pezzi per confezione',
     title: 'Prodotto',
     priceTerms: 'più IVA {{vat}}',

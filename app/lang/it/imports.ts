@@ -97,7 +97,7 @@ export const imports: typeof english = {
     },
     catalog: {
       title: 'Importa catalogo',
-      supplier: 'Fornitore',
+      supplier: 'Cambia fornitore',
       startTitle: 'Carica un listino',
       startMessage:
         'Scegli il file CSV o Excel del fornitore. Servono un codice e un prezzo per ogni prodotto, e vedi tutte le righe prima che cambi qualcosa.',

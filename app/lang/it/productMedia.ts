@@ -12,7 +12,7 @@ export const productMedia: typeof english = {
     position: 'Foto {{number, number}} di {{total, number}}',
     enlarge: 'Ingrandisci la foto {{number, number}}',
     none: 'Ancora nessuna foto',
-    cover: 'Copertina',
+    cover: 'Prima',
     makeCover: 'Usa come copertina',
     moveEarlier: 'Sposta a sinistra',
     moveLater: 'Sposta a destra',

@@ -34,24 +34,22 @@ export function Gallery({ product }: { product: ProductDetails }) {
     );
   }
   return (
-    <View>
-      <View style={[styles.frame, { maxWidth }]}>
-        <View style={styles.pager}>
-          <ImagePager
-            images={product.images}
-            index={index}
-            onIndexChange={setIndex}
-            renderPage={(image, initialIndex) => (
-              <Touchable
-                aria-label={t('productImages.enlarge', { number: initialIndex + 1 })}
-                onPress={() => navigation.navigate('ProductImages', { productId: product.id, initialIndex })}
-                style={LAYOUT.fill}
-              >
-                <ImageThumbnail mediaPath={image.path} style={styles.image} />
-              </Touchable>
-            )}
-          />
-        </View>
+    <View style={[styles.frame, { maxWidth }]}>
+      <View style={styles.pager}>
+        <ImagePager
+          images={product.images}
+          index={index}
+          onIndexChange={setIndex}
+          renderPage={(image, initialIndex) => (
+            <Touchable
+              aria-label={t('productImages.enlarge', { number: initialIndex + 1 })}
+              onPress={() => navigation.navigate('ProductImages', { productId: product.id, initialIndex })}
+              style={LAYOUT.fill}
+            >
+              <ImageThumbnail mediaPath={image.path} style={styles.image} />
+            </Touchable>
+          )}
+        />
       </View>
       <ThumbnailStrip images={product.images} selectedIndex={index} onSelect={setIndex} />
     </View>

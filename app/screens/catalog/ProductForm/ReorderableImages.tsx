@@ -40,14 +40,14 @@ export function ReorderableImages({ images, onChange }: ReorderableImagesProps) 
           style={styles.cell}
         >
           <ImageThumbnail mediaPath={item.thumbnailPath} size={THUMBNAIL_SIZE} />
-          {index === 0 && (
-            <View style={styles.coverBadge}>
-              <AppText variant="micro" weight="medium" numberOfLines={1} style={styles.coverText}>
-                {t('productImages.cover')}
-              </AppText>
-            </View>
-          )}
         </Touchable>
+        {index === 0 && (
+          <View style={styles.coverBadge}>
+            <AppText variant="micro" weight="medium" numberOfLines={1} style={styles.coverText}>
+              {t('productImages.cover')}
+            </AppText>
+          </View>
+        )}
       </ScaleDecorator>
     );
   }
@@ -113,13 +113,14 @@ const styles = StyleSheet.create({
   cell: { margin: CELL_MARGIN },
   coverBadge: {
     position: 'absolute',
-    left: 4,
-    bottom: 4,
+    left: CELL_MARGIN + 4,
+    bottom: CELL_MARGIN + 4,
     maxWidth: THUMBNAIL_SIZE - 8,
     paddingHorizontal: 6,
     paddingVertical: 1,
     borderRadius: RADII.pill,
     backgroundColor: FIXED_COLORS.mediaOverlay,
+    pointerEvents: 'none',
   },
   coverText: { color: FIXED_COLORS.onMedia },
 });

@@ -29,6 +29,8 @@ function PageList({ images, index, isSwipeDisabled, renderPage, onIndexChange, p
   }, [index]);
 
   function reportVisiblePage({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    // A rotation clamps the offset before this list is replaced, which is no swipe.
+    if (Math.abs(nativeEvent.layoutMeasurement.width - pageSize.width) > 1) return;
     const visibleIndex = Math.round(nativeEvent.contentOffset.x / pageSize.width);
     if (visibleIndex === visibleIndexRef.current || !images[visibleIndex]) return;
     visibleIndexRef.current = visibleIndex;

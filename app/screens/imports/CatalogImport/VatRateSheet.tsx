@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { BottomSheetModal } from '@/components/BottomSheetModal';
 import { FormTextField } from '@/components/FormTextField';
 import { createVatSchema } from '@/domain/validation';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
@@ -31,10 +32,12 @@ export function VatRateSheet({ unassignedCodes, percentsByCode, onSave, onDismis
     onDismiss();
     onSave(new Map(percents.flatMap((percent, index) => (percent === undefined ? [] : [[codes[index], percent]]))));
   });
+  const confirmAndDismiss = useDiscardPrompt(form.formState.isDirty, onDismiss);
+
   return (
     <BottomSheetModal
       title={t('imports.catalog.ratesTitle')}
-      onDismiss={onDismiss}
+      onDismiss={confirmAndDismiss}
       footer={<ActionButton label={t('imports.columns.apply')} onPress={submitForm} />}
     >
       <AppText color="secondaryText">{t('imports.catalog.ratesMessage')}</AppText>

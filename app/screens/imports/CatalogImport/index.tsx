@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChip } from '@/components/FilterChipRow';
 import { QueryView } from '@/components/QueryView';
+import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
 import { SupplierSheet } from '@/components/SupplierSheet';
 import { TitleBar } from '@/components/TitleBar';
@@ -79,7 +79,11 @@ export function CatalogImportScreen({ route, navigation }: ScreenProps<'CatalogI
     <Screen>
       <TitleBar variant="close" title={t('imports.catalog.title')} subtitle={supplierQuery.data?.name}>
         {!importedPlan && !session.progress && (
-          <FilterChip hasMenu label={t('imports.catalog.supplier')} onPress={() => setIsChoosingSupplier(true)} />
+          <RoundButton
+            icon="swap-horizontal"
+            label={t('imports.catalog.supplier')}
+            onPress={() => setIsChoosingSupplier(true)}
+          />
         )}
       </TitleBar>
       {importedPlan ? (

@@ -6,6 +6,7 @@ import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { assignColumn, type FieldDefinitions, listFields, listMissingFields } from '@/domain/import/columns';
 import { isFilled } from '@/domain/import/sourceRow';
 import type { Table, TableChoices } from '@/domain/import/table';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import type { en } from '@/lang/en';
 import { ChoiceSheet } from './ChoiceSheet';
 
@@ -25,6 +26,7 @@ export function MappingSheet<Field extends ImportField>(props: MappingSheetProps
   const [mapping, setMapping] = useState(table.mapping);
   const [editedField, setEditedField] = useState<Field>();
   const [isChoosingHeader, setIsChoosingHeader] = useState(false);
+  const confirmAndDismiss = useDiscardPrompt(mapping !== table.mapping, onDismiss);
   const missingFields = listMissingFields(mapping, definitions);
   const getFieldName = (field: ImportField) => t(`imports.fields.${field}`);
   const getColumnName = (index: number) =>
@@ -46,7 +48,7 @@ export function MappingSheet<Field extends ImportField>(props: MappingSheetProps
     <>
       <BottomSheetModal
         title={t('imports.columns.title')}
-        onDismiss={onDismiss}
+        onDismiss={confirmAndDismiss}
         footer={
           <ActionButton
             label={t('imports.columns.apply')}

@@ -5,6 +5,7 @@ import { BottomSheetModal } from '@/components/BottomSheetModal';
 import { FormTextField } from '@/components/FormTextField';
 import type { TextFieldProps } from '@/components/TextField';
 import type { Settings } from '@/domain/settings';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUpdateSettingsMutation } from '@/store/settingsApi';
 
@@ -24,10 +25,12 @@ export function SettingSheet({ name, schema, initialText, field, onDismiss }: Se
     await updateSettings(changes).unwrap();
     onDismiss();
   });
+  const confirmAndDismiss = useDiscardPrompt(form.formState.isDirty, onDismiss);
+
   return (
     <BottomSheetModal
       title={field.label}
-      onDismiss={onDismiss}
+      onDismiss={confirmAndDismiss}
       footer={<ActionButton label={t('common.save')} isBusy={isSubmitting} onPress={submitForm} />}
     >
       <FormTextField control={form.control} name={name} isLarge onSubmitEditing={submitForm} {...field} />

@@ -40,6 +40,16 @@ test('passes the chosen appearance to the system', async () => {
   await waitFor(() => expect(systemAppearance.appearance).toBe('dark'));
 });
 
+test('asks before a typed setting is discarded', async () => {
+  await openSettings();
+  await pressButton(/Currency/);
+  await fillField('Currency', 'CHF');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('shows the error when a choice cannot be stored', async () => {
   const { sqlDriver } = await openSettings();
   await pressButton(/Appearance/);

@@ -9,11 +9,11 @@ import { FilterChip, FilterChipRow } from '@/components/FilterChipRow';
 import { FormTextField } from '@/components/FormTextField';
 import { LinkButton } from '@/components/LinkButton';
 import { LAYOUT } from '@/config/layout';
-import { useFeedback } from '@/context/FeedbackContext';
 import { formatDiscountInput, parseDiscount } from '@/domain/discount';
 import type { OrderHeader, OrderLine } from '@/domain/order';
 import { calculateLineTotalCents } from '@/domain/orderTotals';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRemoveOrderLineMutation, useSaveProductLineMutation } from '@/store/draftApi';
 import { DiscountField } from '../DiscountField';
@@ -49,7 +49,6 @@ export function LineForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const { requestConfirmation } = useFeedback();
   const [saveProductLine] = useSaveProductLineMutation();
   const [removeOrderLine] = useRemoveOrderLineMutation();
   const [isExpanded, setIsExpanded] = useState(Boolean(line?.note || line?.isPriceOverridden));
@@ -66,18 +65,7 @@ export function LineForm({
     await removeOrderLine({ header, lineId }).unwrap();
     onDismiss();
   });
-  const [confirmAndDismiss] = useAsyncAction(async () => {
-    const isConfirmed =
-      !lineForm.isDirty ||
-      (await requestConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) onDismiss();
-  });
+  const confirmAndDismiss = useDiscardPrompt(lineForm.isDirty, onDismiss);
 
   function formatLineTotal(): string {
     try {
