@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { LAYOUT } from '@/config/layout';
 import { RADII, SPACING, useColors } from '@/config/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 interface MetricTileProps {
   label: string;
@@ -16,7 +17,12 @@ interface MetricTileProps {
 
 export function MetricTile({ label, value, icon, isSelected, onPress }: MetricTileProps) {
   const colors = useColors();
-  const style = [styles.tile, { backgroundColor: isSelected ? colors.primaryTint : colors.card }];
+  const isNarrow = useIsNarrowWindow();
+  const style = [
+    styles.tile,
+    isNarrow && styles.narrowTile,
+    { backgroundColor: isSelected ? colors.primaryTint : colors.card },
+  ];
   const content = (
     <>
       <View style={styles.heading}>
@@ -47,6 +53,7 @@ export function MetricTileRow({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   tile: { flexGrow: 1, minWidth: '48.5%', maxWidth: '100%', borderRadius: RADII.card, padding: SPACING.card, gap: 2 },
+  narrowTile: { minWidth: '40%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   value: { fontSize: 20 },
 });

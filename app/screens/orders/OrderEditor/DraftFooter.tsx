@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { CardRow } from '@/components/CardRow';
 import { DateField } from '@/components/DateField';
 import { Icon } from '@/components/Icon';
-import { TextField } from '@/components/TextField';
 import { LAYOUT } from '@/config/layout';
 import { SPACING } from '@/config/theme';
 import type { OrderHeader, OrderWithLines } from '@/domain/order';
@@ -13,6 +12,7 @@ import { extractTradeTerms } from '@/domain/tradeTerms';
 import { useGetTradeTermsQuery } from '@/store/tradeTermsApi';
 import { TotalsCard } from '../shared/TotalsCard';
 import { useTermsSummary } from '../shared/useTermsSummary';
+import { NotesField } from './NotesField';
 import { isCompleteHeader, type PartialHeader } from './useDraftHeader';
 
 interface DraftFooterProps {
@@ -42,14 +42,7 @@ export function DraftFooter({ header, order, onChange }: DraftFooterProps) {
           onChange={(deliveryDate) => onChange({ deliveryDate })}
           onClear={() => onChange({ deliveryDate: null })}
         />
-        <TextField
-          kind="growing"
-          label={t('fields.notes')}
-          value={header.notes ?? ''}
-          numberOfLines={header.notes ? undefined : 1}
-          style={LAYOUT.fill}
-          onChangeText={(notes) => onChange({ notes })}
-        />
+        <NotesField value={header.notes ?? ''} onChange={(notes) => onChange({ notes })} />
       </View>
       {order && order.lines.length > 0 && <TotalsCard order={order} />}
       {terms && isCompleteHeader(header) && (

@@ -1,11 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
 import { requireOrder } from '@/services/orders/orders';
 import { insertOrder } from '../../../../test/builders/orders';
 import { insertProduct } from '../../../../test/builders/products';
 import { insertSupplier } from '../../../../test/builders/suppliers';
 import { createTestDependencies } from '../../../../test/createTestDependencies';
 import { openFirstOrder } from '../../../../test/openOrder';
-import { fillField, pressButton } from '../../../../test/renderApp';
+import { fillField, pressButton, runInteraction } from '../../../../test/renderApp';
 
 const STORAGE_FULL_PATTERN = /storage is full/;
 
@@ -25,6 +26,18 @@ const findOrderRow = () => screen.findByRole('button', { name: /No\. 1/ });
 const getFieldText = (label) => screen.getByLabelText(label).props.value;
 
 describe('draft', () => {
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])('with notes focused=%p, scrolls %p times when the keyboard opens', async (isFocused, expectedScrollCount) => {
+    TextInput.prototype.isFocused.mockReturnValue(isFocused);
+    ScrollView.prototype.scrollTo.mockClear();
+
+    await runInteraction(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledTimes(expectedScrollCount);
+  });
+
   test('stores notes as they are typed', async () => {
     await fillField('Notes', 'Mornings only');
 

@@ -48,13 +48,16 @@ export function TradeTermsScreen({ navigation, route }: ScreenProps<'TradeTerms'
                   <CardRow
                     key={supplierId}
                     title={name}
-                    subtitle={summarizeTerms(terms) || t('tradeTerms.none')}
                     leading={<SupplierLogo name={name} logoPath={logoPath} />}
                     trailing={<Icon name="chevron-right" color="secondaryText" />}
                     onPress={() =>
                       navigation.navigate('TradeTermsForm', { parties: { customerId, supplierId }, terms })
                     }
-                  />
+                  >
+                    <AppText variant="caption" color="secondaryText">
+                      {summarizeTerms(terms) || t('tradeTerms.none')}
+                    </AppText>
+                  </CardRow>
                 ))}
               </View>
             </ScrollBody>
