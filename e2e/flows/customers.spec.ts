@@ -8,8 +8,8 @@ test('a customer is located by town, given an exact pin, navigated to and delete
 
   await app.pressButton('Locate');
   await app.pressButton('Change country');
-  await app.fillFields({ Country: 'IT' });
-  await app.pressButton('Save');
+  await app.fillFields({ 'Search countries': 'ital' });
+  await app.pressButton('Italy');
   await app.pressButton(/Castro \(BG\)/);
   await expect(app.getField('Coordinates')).toHaveValue('45.80378, 10.06590');
   await app.pressButton('Done');
@@ -48,4 +48,19 @@ test('New order on the customer page starts an order for that customer', async (
 
   await expect(app.getButton('Add products')).toBeVisible();
   await expect(app.getText('Bottega del Portico')).toBeVisible();
+});
+
+test('the customer page keeps its scroll offset when its tab changes', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.open({ isDemo: true });
+  await app.pressButton(/Alimentari Centrale/);
+  await app.getText('Order history').waitFor();
+  const eventsTab = app.getButton(/^Events/, 'tab');
+  await eventsTab.evaluate((tab) => tab.scrollIntoView({ block: 'center' }));
+  const expectedBox = await eventsTab.boundingBox();
+
+  await eventsTab.click();
+
+  await app.getButton('Play recording').waitFor();
+  expect(await eventsTab.boundingBox()).toEqual(expectedBox);
 });

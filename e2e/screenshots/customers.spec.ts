@@ -51,17 +51,27 @@ test('customer page without a Maps key or readable orders', async ({ app, captur
   await capture('customer-pin-no-map');
 });
 
+test('customer that fails to load', async ({ app, capture }) => {
+  await app.open({ isDemo: true });
+  await app.getText('Alimentari Centrale').waitFor();
+  await app.setSimulator({ failingSql: 'FROM customers' });
+  await app.pressButton(/Alimentari Centrale/);
+  await capture('customer-error');
+});
+
 test('new customer', async ({ app, capture }) => {
   await app.open();
   await capture('customers-empty');
   await app.pressButton('Add your first customer');
+  await app.pressButton('Save');
+  await capture('customer-form-invalid');
   await app.fillFields({ 'Business name': 'Antica Drogheria e Torrefazione Fratelli Bellavista', City: 'Castro' });
   await app.pressButton('Locate');
   await capture('customer-town-not-found');
   await app.pressButton('Change country');
   await capture('customer-country');
-  await app.fillFields({ Country: 'IT' });
-  await app.pressButton('Save');
+  await app.fillFields({ 'Search countries': 'ital' });
+  await app.pressButton('Italy');
   await app.getButton(/Castro \(LE\)/).waitFor();
   await capture('customer-town-choice');
   await app.pressButton(/Castro \(BG\)/);
@@ -76,6 +86,9 @@ test('new customer', async ({ app, capture }) => {
   await app.pressButton('Save');
   await app.pressButton(/Antica Drogheria/);
   await capture('customer-new');
+  await app.pressButton('Add to round');
+  await capture('rounds-add-to-empty');
+  await app.pressButton('Close');
   await app.pressButton('Edit customer');
   await app.pressButton('Delete customer');
   await capture('customer-delete');

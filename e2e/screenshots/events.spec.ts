@@ -42,12 +42,25 @@ test('new event', async ({ app, page, capture }) => {
   await capture('events-restored');
 });
 
+test('video that cannot be played', async ({ app, capture }) => {
+  await app.open({ isDemo: true });
+  await openTimeline(app);
+  await app.pressButton('New event');
+  await app.chooseFiles('Library', { name: 'damaged.mp4', mimeType: 'video/mp4', buffer: Buffer.from('not a video') });
+  await app.pressButton('Video 1');
+  await app.getText('This video can’t be played').waitFor();
+  await capture('events-video-error');
+});
+
 test('denied permissions', async ({ app, capture }) => {
   await app.open({ isDemo: true, simulator: { deniedPermissions: ['microphone', 'notifications'] } });
   await app.pressButton(/reminders$/);
   await capture('reminders-denied');
   await app.pressButton('New event');
   await capture('events-choose-customer');
+  await app.fillFields({ 'Name, city or contact': 'qwerty' });
+  await capture('events-choose-customer-no-match');
+  await app.pressButton('Clear filters');
   await app.pressButton(/Bottega del Portico/);
   await app.pressButton('Audio');
   await capture('events-microphone-denied');
@@ -81,6 +94,9 @@ test('load failures and the empty reminders list', async ({ app, capture }) => {
   await openTimeline(app);
   await app.getButton('Retry').scrollIntoViewIfNeeded();
   await capture('events-timeline-error');
+  await app.pressButton('New event');
+  await capture('events-new-error');
+  await app.pressButton('Close');
   await app.pressButton('Back');
   await app.pressButton(/reminders$/);
   await capture('reminders-error');

@@ -75,6 +75,16 @@ test('add to round', async ({ app, capture }) => {
   await capture('rounds-add-to');
 });
 
+test('first round', async ({ app, capture }) => {
+  await app.open();
+  await app.openTab('Rounds');
+  for (const name of ['Plan your first round', 'Create round', 'Add customers']) await app.pressButton(name);
+  await capture('rounds-picker-empty');
+  await app.setSimulator({ failingSql: 'FROM customers' });
+  await app.fillFields({ 'Name, city or contact': 'bar' });
+  await capture('rounds-picker-error');
+});
+
 test('errors', async ({ app, capture }) => {
   await openDemoRounds(app, { failingSql: 'FROM round_stops' });
   await app.getButton('Retry').waitFor();

@@ -9,7 +9,6 @@ import { Icon } from '@/components/Icon';
 import { PlanRoundSheet } from '@/components/PlanRoundSheet';
 import { QueryView } from '@/components/QueryView';
 import { RoundRow } from '@/components/RoundRow';
-import { StatusBadge } from '@/components/StatusBadge';
 import { LAYOUT } from '@/config/layout';
 import { useFeedback } from '@/context/FeedbackContext';
 import type { Round } from '@/domain/round';
@@ -54,14 +53,20 @@ export function AddToRoundSheet({ customerId, onDismiss }: { customerId: string;
                 round={round}
                 today={today}
                 trailing={
-                  round.hasCustomer ? (
-                    <StatusBadge icon="check" tone="success" label={t('rounds.alreadyAdded')} />
-                  ) : (
-                    <Icon name="plus" color="primary" />
-                  )
+                  <Icon
+                    name={round.hasCustomer ? 'check-circle' : 'plus'}
+                    size={24}
+                    color={round.hasCustomer ? 'success' : 'primary'}
+                  />
                 }
                 onPress={round.hasCustomer ? undefined : () => addToRound(round)}
-              />
+              >
+                {round.hasCustomer && (
+                  <AppText variant="caption" weight="medium" color="success">
+                    {t('rounds.alreadyAdded')}
+                  </AppText>
+                )}
+              </RoundRow>
             ))}
           </View>
         )}

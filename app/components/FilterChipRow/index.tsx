@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
@@ -58,6 +58,11 @@ export function FilterChipRow({ children }: { children: ReactNode }) {
   );
 }
 
+/** Wraps its chips to further lines, so that every active filter is in view. */
+export function FilterChipGroup({ children }: { children: ReactNode }) {
+  return <View style={styles.group}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   chip: {
     minHeight: SIZES.chip,
@@ -68,6 +73,7 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   label: { maxWidth: 220 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap, rowGap: 2 * CHIP_HIT_SLOP },
   // The vertical padding keeps each chip's hitSlop inside the scroll view, which clips touches.
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.page, marginVertical: -CHIP_HIT_SLOP },
   rowContent: { paddingHorizontal: SPACING.page, paddingVertical: CHIP_HIT_SLOP, gap: SPACING.gap },

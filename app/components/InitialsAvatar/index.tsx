@@ -2,14 +2,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { LAYOUT } from '@/config/layout';
 import { RADII, type Tone, useColors } from '@/config/theme';
+import { getInitials } from './getInitials';
 
 const TONES: Tone[] = ['info', 'warning', 'success', 'primary'];
-
-/** Returns the initials of the first and the last word. */
-function getInitials(name: string): string {
-  const initials = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu)?.map((word) => Array.from(word)[0]) ?? [];
-  return [initials[0], initials.slice(1).at(-1)].join('').toUpperCase();
-}
 
 export function InitialsAvatar({ name, size = 44 }: { name: string; size?: number }) {
   const colors = useColors();

@@ -14,6 +14,8 @@ interface RoundRowProps {
   round: RoundSummary;
   today: CalendarDate;
   trailing?: ReactNode;
+  /** Further lines under the progress. */
+  children?: ReactNode;
   onPress?(): void;
 }
 
@@ -46,7 +48,7 @@ function ProgressBar({ round: { stopCount, visitedCount, skippedCount } }: { rou
   );
 }
 
-export function RoundRow({ round, today, trailing, onPress }: RoundRowProps) {
+export function RoundRow({ round, today, trailing, children, onPress }: RoundRowProps) {
   const { t } = useTranslation();
   const { formatCompactDate } = useFormatter();
   const { stopCount, visitedCount, skippedCount } = round;
@@ -64,6 +66,7 @@ export function RoundRow({ round, today, trailing, onPress }: RoundRowProps) {
       onPress={onPress}
     >
       {hasProgress && <ProgressBar round={round} />}
+      {children}
     </CardRow>
   );
 }

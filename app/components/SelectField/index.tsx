@@ -10,14 +10,16 @@ import { LAYOUT } from '@/config/layout';
 export interface SelectFieldProps extends FieldFrameProps {
   icon: IconName;
   value: string | null;
+  /** Shown without a `value`. Defaults to "Not set". */
+  placeholder?: string;
   onPress(): void;
   onClear?(): void;
 }
 
 /** A field whose value is chosen in a picker or a sheet. */
-export function SelectField({ icon, value, onPress, onClear, ...frameProps }: SelectFieldProps) {
+export function SelectField({ icon, value, placeholder, onPress, onClear, ...frameProps }: SelectFieldProps) {
   const { t } = useTranslation();
-  const displayText = value ?? t('common.notSet');
+  const displayText = value ?? placeholder ?? t('common.notSet');
   return (
     <FieldFrame {...frameProps}>
       <Touchable
@@ -44,4 +46,6 @@ export function SelectField({ icon, value, onPress, onClear, ...frameProps }: Se
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, alignSelf: 'stretch', paddingLeft: 10 } });
+const styles = StyleSheet.create({
+  button: { flex: 1, alignSelf: 'stretch', paddingLeft: 10, paddingRight: 4, paddingVertical: 4 },
+});

@@ -10,8 +10,9 @@ export const rounds = {
     sections: { today: 'Today', upcoming: 'Upcoming', past: 'Past' },
     stopCount_one: '{{count}} stop',
     stopCount_other: '{{count}} stops',
-    skippedCount_one: '{{count}} skipped',
-    skippedCount_other: '{{count}} skipped',
+    skippedCount_one: '{{count}}\u00A0skipped',
+    skippedCount_other: '{{count}}\u00A0skipped',
+    unlocatedCount: '{{count}} not on the map',
     progress: '{{visitedCount}} of {{stopCount}} visited',
     alreadyAdded: 'In the round',
     form: {

@@ -56,7 +56,7 @@ export const customers: typeof english = {
     },
   },
   pinEditor: {
-    title: 'Segnaposto sulla mappa',
+    title: 'Segnaposto',
     pin: 'Segnaposto del cliente',
     approximate: 'Approssimativo',
     locate: 'Localizza',
@@ -68,11 +68,11 @@ export const customers: typeof english = {
     save: 'Salva',
     cityRequired: 'Inserisci la città per localizzarla.',
     searching: 'Ricerca della località…',
-    townFound: 'Trovato il centro di {{town}}, {{countryCode}}.',
+    townFound: 'Trovato il centro di {{town}}, {{country}}.',
     townNotFound:
-      'La località “{{city}}” non è stata trovata in {{countryCode}}. Controlla il nome o posiziona il segnaposto a mano.',
+      'La località «{{city}}» non è stata trovata ({{country}}). Controlla il nome o posiziona il segnaposto a mano.',
     lookupFailed: 'La ricerca dell’indirizzo richiede una connessione; posiziona il segnaposto a mano',
-    chooseTown: '{{count}} località in {{countryCode}} si chiamano “{{city}}”. Scegli quella giusta.',
+    chooseTown: '{{count}} località si chiamano «{{city}}» ({{country}}). Scegli quella giusta.',
     nearCity: 'Vicino a {{city}}',
     coordinates: 'Coordinate',
     coordinatesPlaceholder: 'Latitudine, longitudine',
@@ -80,12 +80,7 @@ export const customers: typeof english = {
     mapHint: 'Tocca la mappa all’ingresso del cliente o incolla le coordinate.',
     textHint: 'Scrivi o incolla le coordinate, oppure usa la tua posizione.',
     invalidCoordinates: 'Inserisci latitudine e longitudine, ad esempio 44.49381, 11.33875.',
-    country: {
-      change: 'Cambia paese',
-      label: 'Paese',
-      hint: 'La sigla di due lettere del paese in cui si trovano i tuoi clienti.',
-      invalid: 'Inserisci una sigla di due lettere, come IT o CH.',
-    },
+    changeCountry: 'Cambia paese',
   },
   location: {
     noMap: 'La mappa non è disponibile in questa versione dell’app.',

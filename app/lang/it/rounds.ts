@@ -12,8 +12,9 @@ export const rounds: typeof english = {
     sections: { today: 'Oggi', upcoming: 'In programma', past: 'Passati' },
     stopCount_one: '{{count}} tappa',
     stopCount_other: '{{count}} tappe',
-    skippedCount_one: '{{count}} saltato',
-    skippedCount_other: '{{count}} saltati',
+    skippedCount_one: '{{count}}\u00A0saltato',
+    skippedCount_other: '{{count}}\u00A0saltati',
+    unlocatedCount: '{{count}} non in mappa',
     progress: 'visitati {{visitedCount}} su {{stopCount}}',
     alreadyAdded: 'Nel giro',
     form: {

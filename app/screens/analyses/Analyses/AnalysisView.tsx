@@ -33,7 +33,7 @@ export function AnalysisView() {
   const query = useAnalysisResults(buildAnalysis(criteria, today), { position: location.position, radiusKm, sort });
   const { results = [], excludedCount = 0, type = criteria.type } = query.data ?? {};
   const closeSelection = useCallback(() => setIsSelecting(false), []);
-  const context = { type, today, hasSupplier: criteria.supplierId !== undefined };
+  const context = { type, today, position: location.position, hasSupplier: criteria.supplierId !== undefined };
   const canClearFilters = hasFilters(criteria) || (radiusKm !== null && location.position !== null);
 
   function clearFilters() {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FilterChipRow } from '@/components/FilterChipRow';
+import { FilterChipGroup } from '@/components/FilterChipRow';
 import { MenuChip } from '@/components/MenuChip';
 import { PeriodChip } from '@/components/PeriodChip';
 import { SupplierChip } from '@/components/SupplierChip';
@@ -32,7 +32,7 @@ export function CriteriaChips(props: CriteriaProps) {
   const { criteria, onChange } = props;
   const { type } = criteria;
   return (
-    <FilterChipRow key={type}>
+    <FilterChipGroup>
       {isInactivityAnalysis(type) ? (
         <DayCountChips {...props} />
       ) : (
@@ -47,6 +47,6 @@ export function CriteriaChips(props: CriteriaProps) {
       {type === 'ordered' && <CategoryChip {...props} />}
       {type === 'ordered' && <ProductChip {...props} />}
       {type === 'events' && <EventKindChip {...props} />}
-    </FilterChipRow>
+    </FilterChipGroup>
   );
 }

@@ -1,12 +1,15 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { LinkButton } from '@/components/LinkButton';
-import { MenuChip } from '@/components/MenuChip';
+import { OptionSheet } from '@/components/OptionSheet';
+import { RoundButton } from '@/components/RoundButton';
 import { LAYOUT } from '@/config/layout';
 import type { AnalysisSort } from '@/domain/analysis';
 
 const SORTS: AnalysisSort[] = ['date', 'distance'];
+const SORT_ICONS = { date: 'sort-calendar-ascending', distance: 'sort-ascending' } as const;
 
 interface ResultHeadingProps {
   count: number;
@@ -17,23 +20,32 @@ interface ResultHeadingProps {
 
 export function ResultHeading({ count, sort, onChangeSort, onPlanRound }: ResultHeadingProps) {
   const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View style={[LAYOUT.row, styles.heading]}>
       <AppText role="heading" variant="heading">
         {t('analyses.resultCount', { count })}
       </AppText>
-      <MenuChip
-        title={t(`analyses.sort.${sort}`)}
-        sheetTitle={t('analyses.sort.title')}
-        options={SORTS.map((option) => ({
-          label: t(`analyses.sort.${option}`),
-          isSelected: option === sort,
-          onPress: () => onChangeSort(option),
-        }))}
+      <RoundButton
+        icon={SORT_ICONS[sort]}
+        label={`${t('analyses.sort.title')}: ${t(`analyses.sort.${sort}`)}`}
+        onPress={() => setIsSheetOpen(true)}
       />
       <View style={styles.action}>
         <LinkButton label={t('analyses.planRound')} onPress={onPlanRound} />
       </View>
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('analyses.sort.title')}
+          options={SORTS.map((option) => ({
+            icon: SORT_ICONS[option],
+            label: t(`analyses.sort.${option}`),
+            isSelected: option === sort,
+            onPress: () => onChangeSort(option),
+          }))}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
     </View>
   );
 }

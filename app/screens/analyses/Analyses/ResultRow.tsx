@@ -6,12 +6,15 @@ import { InitialsAvatar } from '@/components/InitialsAvatar';
 import { SelectionMark } from '@/components/SelectionMark';
 import { type AnalysisResult, type AnalysisType, convertActivityToDate } from '@/domain/analysis';
 import { type CalendarDate, parseCalendarDate } from '@/domain/calendarDate';
+import type { Coordinates } from '@/domain/distance';
+import { useDistanceLabel } from '@/hooks/useDistanceLabel';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDefined } from '@/utils/joinDefined';
 
 export interface ResultContext {
   type: AnalysisType;
   today: CalendarDate;
+  position: Coordinates | null;
   /** The analysis covers the orders of one supplier only. */
   hasSupplier: boolean;
 }
@@ -26,9 +29,10 @@ interface ResultRowProps {
 
 export function ResultRow({ result, context, isSelected, onPress }: ResultRowProps) {
   const { t } = useTranslation();
-  const { formatDate, formatDistance } = useFormatter();
-  const { type, today, hasSupplier } = context;
-  const { businessName, lastActivity, isFromDraft, distanceKm, pin } = result;
+  const { formatDate } = useFormatter();
+  const { type, today, position, hasSupplier } = context;
+  const { businessName, lastActivity, isFromDraft, pin } = result;
+  const distanceLabel = useDistanceLabel(position, pin);
   const source = type === 'noOrders' || type === 'ordered' ? 'order' : 'event';
 
   function describeActivity(): string {
@@ -45,18 +49,17 @@ export function ResultRow({ result, context, isSelected, onPress }: ResultRowPro
     <CardRow
       title={businessName}
       subtitle={describeActivity()}
-      leading={<InitialsAvatar name={businessName} />}
+      leading={
+        isSelected === undefined ? <InitialsAvatar name={businessName} /> : <SelectionMark isSelected={isSelected} />
+      }
       isHighlighted={isSelected}
       isChecked={isSelected}
       trailing={
-        <>
-          {distanceKm !== null && (
-            <AppText variant="label" weight="medium">
-              {joinDefined([pin?.isApproximate && '≈', formatDistance(distanceKm)], ' ')}
-            </AppText>
-          )}
-          {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
-        </>
+        distanceLabel && (
+          <AppText variant="label" weight="medium">
+            {distanceLabel}
+          </AppText>
+        )
       }
       onPress={onPress}
     />

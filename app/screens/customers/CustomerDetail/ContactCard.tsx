@@ -10,6 +10,9 @@ import { type Customer, formatCustomerAddress } from '@/domain/customer';
 import { MiniMap } from '../shared/MiniMap';
 import { useContactActions } from './useContactActions';
 
+/** The title bar may truncate a longer name, so the card repeats it in full. */
+const MAX_TITLE_LENGTH = 32;
+
 const LINE_HEIGHT = 30;
 const LINE_HIT_SLOP = (SIZES.touchTarget - LINE_HEIGHT) / 2;
 
@@ -25,9 +28,11 @@ function ContactLine({ icon, text, onPress }: ContactLineProps) {
   const content = (
     <>
       <Icon name={icon} size={18} color={onPress ? 'primary' : 'secondaryText'} />
-      <AppText variant="label" selectable={!onPress} color={onPress ? 'primary' : 'text'} style={LAYOUT.fill}>
-        {text}
-      </AppText>
+      <View style={LAYOUT.fill}>
+        <AppText variant="label" selectable={!onPress} color={onPress ? 'primary' : 'text'}>
+          {text}
+        </AppText>
+      </View>
     </>
   );
   return onPress ? (
@@ -44,12 +49,13 @@ export function ContactCard({ customer }: { customer: Customer }) {
   const navigation = useNavigation();
   const colors = useColors();
   const { composeEmail } = useContactActions(customer);
-  const { pin, vatNumber } = customer;
+  const { businessName, pin, vatNumber } = customer;
   const openPinEditor = () => navigation.navigate('CustomerPin', { customerId: customer.id });
   return (
     <View style={[styles.card, { backgroundColor: colors.card }]}>
       {pin && <MiniMap pin={pin} onPress={openPinEditor} />}
       <View style={styles.lines}>
+        {businessName.length > MAX_TITLE_LENGTH && <ContactLine icon="storefront-outline" text={businessName} />}
         <ContactLine icon="map-marker-outline" text={formatCustomerAddress(customer)} />
         {!pin && <ContactLine icon="map-marker-plus-outline" text={t('pinEditor.add')} onPress={openPinEditor} />}
         <ContactLine icon="account-outline" text={customer.contactName} />

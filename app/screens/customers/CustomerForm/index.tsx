@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
@@ -74,7 +74,7 @@ function CustomerForm({ customer }: { customer?: CustomerDetail }) {
               label={t('customers.postalCode')}
               style={LAYOUT.fill}
             />
-            <FormTextField control={control} name="city" kind="name" label={t('customers.city')} style={LAYOUT.fill} />
+            <FormTextField control={control} name="city" kind="name" label={t('customers.city')} style={styles.city} />
           </View>
           <Controller
             control={control}
@@ -113,3 +113,5 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>) {
   const { customerId } = route.params;
   return customerId ? <StoredCustomerForm customerId={customerId} /> : <CustomerForm />;
 }
+
+const styles = StyleSheet.create({ city: { flex: 1.6 } });

@@ -67,7 +67,7 @@ export function CustomerListScreen() {
           <SearchField value={searchText} placeholder={t('customers.searchPlaceholder')} onChange={setSearchText} />
           <FilterChipRow>
             <FilterChip
-              icon="sort-alphabetical-variant"
+              icon="sort-alphabetical-ascending"
               label={t('customers.sortByName')}
               isSelected={sortKey === 'name'}
               onPress={() => setSortKey('name')}

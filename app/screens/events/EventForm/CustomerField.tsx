@@ -19,6 +19,7 @@ export function CustomerField({ customerName, isInitiallyOpen, hasError, onChang
         icon="storefront-outline"
         label={t('events.customer')}
         value={customerName}
+        placeholder={t('customers.choose')}
         error={hasError ? t('events.customerRequired') : undefined}
         onPress={() => setIsSheetOpen(true)}
       />

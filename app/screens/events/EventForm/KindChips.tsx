@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { getKindAppearance } from '@/components/EventKindIcon';
-import { FilterChip, FilterChipRow } from '@/components/FilterChipRow';
+import { FilterChip, FilterChipGroup, FilterChipRow } from '@/components/FilterChipRow';
 import { NoticeBanner } from '@/components/NoticeBanner';
+import { SIZES } from '@/config/theme';
 import { useEventKindName } from '@/hooks/useEventKindName';
 import { useListEventKindsQuery } from '@/store/eventApi';
 import { EventKindSheet } from '../shared/EventKindSheet';
@@ -18,6 +20,8 @@ export function KindChips({ value, onChange }: { value: string; onChange(kindId:
     ...kinds.filter(({ id }) => id === initialKindId),
     ...kinds.filter(({ id }) => id !== initialKindId),
   ];
+  // A row that is cut off at a tablet's content column would not look scrollable.
+  const ChipContainer = useWindowDimensions().width > SIZES.readableWidth ? FilterChipGroup : FilterChipRow;
 
   if (error) {
     return (
@@ -30,7 +34,7 @@ export function KindChips({ value, onChange }: { value: string; onChange(kindId:
   }
   return (
     <>
-      <FilterChipRow>
+      <ChipContainer>
         {sortedKinds.map((kind) => (
           <FilterChip
             key={kind.id}
@@ -41,7 +45,7 @@ export function KindChips({ value, onChange }: { value: string; onChange(kindId:
           />
         ))}
         <FilterChip icon="plus" label={t('eventKinds.new')} onPress={() => setIsSheetOpen(true)} />
-      </FilterChipRow>
+      </ChipContainer>
       {isSheetOpen && <EventKindSheet onSaved={onChange} onDismiss={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
 import { BottomSheetModal } from '@/components/BottomSheetModal';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { useFeedback } from '@/context/FeedbackContext';
@@ -10,6 +11,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useInstantLabel } from '@/hooks/useInstantLabel';
 import { usePostponeReminderMutation } from '@/store/reminderApi';
+import { joinDefined } from '@/utils/joinDefined';
 import { DateTimeFields } from '../shared/DateTimeFields';
 
 const PRESETS = ['inAnHour', 'tomorrow', 'inAWeek', 'inAMonth'] as const;
@@ -41,6 +43,9 @@ export function PostponeSheet({ reminder, onDismiss }: { reminder: Reminder; onD
         )
       }
     >
+      <AppText color="secondaryText" numberOfLines={2}>
+        {joinDefined([formatInstant(reminder.reminderAt), reminder.customerName])}
+      </AppText>
       {customTime ? (
         <DateTimeFields
           dateLabel={t('reminders.date')}

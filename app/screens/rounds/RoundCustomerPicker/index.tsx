@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/ActionFooter';
+import { AppText } from '@/components/AppText';
 import { CardRow } from '@/components/CardRow';
 import { CustomerSearchList } from '@/components/CustomerSearchList';
-import { InitialsAvatar } from '@/components/InitialsAvatar';
+import { Icon } from '@/components/Icon';
 import { QueryScreen } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SelectionMark } from '@/components/SelectionMark';
-import { StatusBadge } from '@/components/StatusBadge';
 import { TitleBar } from '@/components/TitleBar';
 import { useFeedback } from '@/context/FeedbackContext';
 import type { Customer } from '@/domain/customer';
@@ -39,13 +39,15 @@ function CustomerPicker({ round }: { round: RoundWithStops }) {
   }
 
   function renderCustomer({ id, businessName, city, pin }: Customer) {
-    const rowProps = {
-      title: businessName,
-      subtitle: joinDefined([city, !pin && t('rounds.picker.unlocated')]),
-      leading: <InitialsAvatar name={businessName} />,
-    };
+    const rowProps = { title: businessName, subtitle: joinDefined([city, !pin && t('rounds.picker.unlocated')]) };
     if (round.stops.some((stop) => stop.customer.id === id)) {
-      return <CardRow {...rowProps} trailing={<StatusBadge tone="neutral" label={t('rounds.alreadyAdded')} />} />;
+      return (
+        <CardRow {...rowProps} leading={<Icon name="check-circle" size={24} color="success" />}>
+          <AppText variant="caption" weight="medium" color="success">
+            {t('rounds.alreadyAdded')}
+          </AppText>
+        </CardRow>
+      );
     }
     const isSelected = selectedIds.includes(id);
     return (
@@ -53,7 +55,7 @@ function CustomerPicker({ round }: { round: RoundWithStops }) {
         {...rowProps}
         isChecked={isSelected}
         isHighlighted={isSelected}
-        trailing={<SelectionMark isSelected={isSelected} />}
+        leading={<SelectionMark isSelected={isSelected} />}
         onPress={() => toggleCustomer(id)}
       />
     );

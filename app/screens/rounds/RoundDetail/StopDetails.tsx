@@ -21,7 +21,8 @@ export function StopDetails({ stop, today, isNext }: { stop: RoundStop; today: C
 
   function describeLocation(): string {
     if (!customer.pin) return t('rounds.stop.unlocated');
-    return joinDefined([customer.address ?? customer.city, customer.pin.isApproximate && t('rounds.stop.approximate')]);
+    const address = joinDefined([customer.address, customer.city], ', ');
+    return joinDefined([address, customer.pin.isApproximate && t('rounds.stop.approximate')]);
   }
 
   const lines = [describeLocation(), isNext && joinDefined([t('rounds.stop.next'), describeLastOrder()])];

@@ -56,7 +56,7 @@ describe('map and navigation', () => {
     const { urlOpener } = await openRound([
       { name: 'A', pin: buildPin(0, true), address: 'Via Roma 1', city: 'Imola' },
     ]);
-    await pressButton(/Via Roma 1 · Approximate pin/);
+    await pressButton(/Via Roma 1, Imola · Approximate pin/);
     expect(urlOpener.openedUrls).toEqual(['maps://?daddr=Via%20Roma%201%2C%20Imola']);
   });
 

@@ -76,10 +76,10 @@ describe('Locate in the customer form', () => {
     await locateCity('Milano');
 
     await pressButton('Change country');
-    await fillField('Country', 'it');
-    await pressButton('Save');
+    await fillField('Search countries', 'italy');
+    await pressButton('Italy');
 
-    expect(await screen.findByText('Found the centre of Milan (MI), IT.')).toBeOnTheScreen();
+    expect(await screen.findByText('Found the centre of Milan (MI), Italy.')).toBeOnTheScreen();
   });
 
   test('prompts for a check when the city changes after the pin was set', async () => {

@@ -30,10 +30,10 @@ export function TownChoices({ towns, notice, onSelect }: TownChoicesProps) {
         renderItem={({ town }) => (
           <CardRow
             title={formatTownName(town)}
-            subtitle={joinDefined([
-              town.nearbyCityName && t('pinEditor.nearCity', { city: town.nearbyCityName }),
-              formatCoordinates(town),
-            ])}
+            subtitle={joinDefined(
+              [town.nearbyCityName && t('pinEditor.nearCity', { city: town.nearbyCityName }), formatCoordinates(town)],
+              '\n'
+            )}
             leading={<IconTile icon="city-variant-outline" />}
             trailing={<Icon name="chevron-right" color="secondaryText" />}
             onPress={() => onSelect(town)}

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingView } from '@/components/LoadingView';
 import { NoticeBanner } from '@/components/NoticeBanner';
+import { getCountryName } from '@/domain/countries';
+import type { Language } from '@/domain/settings';
 import type { Town } from '@/domain/towns';
 import { useFindTownQuery } from '@/store/customerApi';
 import { useSettings } from '@/store/settingsApi';
@@ -16,7 +18,8 @@ interface PinEditorProps extends Omit<PinFormProps, 'notice'> {
 }
 
 function TownPinEditor({ city, countryCode, ...formProps }: PinEditorProps & { countryCode: string }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const country = getCountryName(countryCode, i18n.language as Language);
   const { data: match, isError } = useFindTownQuery(city ? { city, countryCode } : skipToken);
   const [chosenTown, setChosenTown] = useState<Town | null>(null);
 
@@ -24,13 +27,13 @@ function TownPinEditor({ city, countryCode, ...formProps }: PinEditorProps & { c
   if (isError) return <PinForm {...formProps} notice={<NoticeBanner message={t('pinEditor.lookupFailed')} />} />;
   if (match === undefined) return <LoadingView message={t('pinEditor.searching')} />;
   if (match === null) {
-    const notice = <CountryNotice tone="warning" message={t('pinEditor.townNotFound', { city, countryCode })} />;
+    const notice = <CountryNotice tone="warning" message={t('pinEditor.townNotFound', { city, country })} />;
     return <PinForm {...formProps} notice={notice} />;
   }
 
   const town = match.towns.length === 1 ? match.towns[0] : chosenTown;
   if (!town) {
-    const message = t('pinEditor.chooseTown', { count: match.towns.length, city, countryCode });
+    const message = t('pinEditor.chooseTown', { count: match.towns.length, city, country });
     return (
       <TownChoices
         towns={match.towns}
@@ -43,9 +46,7 @@ function TownPinEditor({ city, countryCode, ...formProps }: PinEditorProps & { c
     <PinForm
       {...formProps}
       initialPin={{ lat: town.lat, lon: town.lon, isApproximate: true }}
-      notice={
-        <CountryNotice tone="info" message={t('pinEditor.townFound', { town: formatTownName(town), countryCode })} />
-      }
+      notice={<CountryNotice tone="info" message={t('pinEditor.townFound', { town: formatTownName(town), country })} />}
     />
   );
 }
