@@ -80,7 +80,7 @@ export function RangeCalendar({ range, onSelectDate }: RangeCalendarProps) {
       hideExtraDays
       customHeader={MonthHeader}
       dayComponent={renderDay}
-      theme={{ calendarBackground: colors.sheet, weekVerticalMargin: 1 }}
+      theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 1 }}
       style={styles.calendar}
     />
   );

@@ -9,7 +9,7 @@ import { LAYOUT } from '@/config/layout';
 import type { AnalysisSort } from '@/domain/analysis';
 
 const SORTS: AnalysisSort[] = ['date', 'distance'];
-const SORT_ICONS = { date: 'sort-calendar-ascending', distance: 'sort-ascending' } as const;
+const SORT_ICONS = { date: 'calendar-outline', distance: 'near-me' } as const;
 
 interface ResultHeadingProps {
   count: number;
@@ -27,7 +27,7 @@ export function ResultHeading({ count, sort, onChangeSort, onPlanRound }: Result
         {t('analyses.resultCount', { count })}
       </AppText>
       <RoundButton
-        icon={SORT_ICONS[sort]}
+        icon="sort"
         label={`${t('analyses.sort.title')}: ${t(`analyses.sort.${sort}`)}`}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -58,7 +58,7 @@ export function CustomerRow({ customer, position, today }: CustomerRowProps) {
       leading={<InitialsAvatar name={customer.businessName} />}
       trailing={
         position && (
-          <AppText variant="caption" color="secondaryText" style={styles.distance}>
+          <AppText variant="caption" color="secondaryText">
             {distanceLabel ?? t('customers.noPin')}
           </AppText>
         )
@@ -85,5 +85,4 @@ export function CustomerRow({ customer, position, today }: CustomerRowProps) {
 const styles = StyleSheet.create({
   dates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, marginTop: 2 },
   date: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  distance: { alignSelf: 'flex-start', marginTop: 2 },
 });
