@@ -13,9 +13,12 @@ const STATEMENTS = [
      category = category || ' and regional specialities', unit_price_cents = unit_price_cents * ${PRICE_FACTOR}`,
   `UPDATE order_lines SET (code_snapshot, name_snapshot, unit_price_cents) =
      (SELECT code, name, unit_price_cents FROM products WHERE id = product_id),
-     line_total_cents = line_total_cents * ${PRICE_FACTOR}, line_vat_cents = line_vat_cents * ${PRICE_FACTOR}`,
-  `UPDATE orders SET number = number + 100000, subtotal_cents = subtotal_cents * ${PRICE_FACTOR}, vat_cents = vat_cents * ${PRICE_FACTOR},
-     total_cents = total_cents * ${PRICE_FACTOR}, commission_cents = commission_cents * ${PRICE_FACTOR}`,
+     line_total_cents = line_total_cents * ${PRICE_FACTOR},
+     line_vat_cents = round(line_total_cents * ${PRICE_FACTOR} * vat_percent / 100)`,
+  `UPDATE orders SET number = number + 100000, commission_cents = commission_cents * ${PRICE_FACTOR},
+     (subtotal_cents, vat_cents, total_cents) = (
+       SELECT total(line_total_cents), total(line_vat_cents), total(line_total_cents + line_vat_cents)
+       FROM order_lines WHERE order_id = orders.id)`,
   'UPDATE order_counters SET next_number = next_number + 100000',
   `UPDATE rounds SET name = name || ' and the hill villages between the Reno and Savena valleys'`,
   `UPDATE settings SET value_json = '"Agenzia Emilia Rappresentanze Alimentari e Vinicole Associate"' WHERE key = 'agentName'`,

@@ -49,7 +49,7 @@ test('cancels a long import and keeps the catalog as it was', async ({ app }) =>
   await app.pressButton('Cancel');
   await expect(app.getText('Import cancelled. Nothing has changed.')).toBeVisible();
 
-  await app.pressButton('Supplier');
+  await app.pressButton('Change supplier');
   await expect(app.getButton(/Frantoio Valverde.*10 products/)).toBeVisible();
 });
 
