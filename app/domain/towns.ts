@@ -1,4 +1,3 @@
-import * as yup from 'yup';
 import type { Coordinates } from './distance';
 import { normalizeSearchText } from './search';
 
@@ -21,15 +20,6 @@ export type TownRow = [
 ];
 
 export type TownIndex = Map<string, TownRow[]>;
-
-export const countrySchema = yup.object({
-  countryCode: yup
-    .string()
-    .trim()
-    .uppercase()
-    .defined()
-    .matches(/^[A-Z]{2}$/, 'pinEditor.country.invalid'),
-});
 
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}]+/gu;
 

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { TitleBar } from '@/components/TitleBar';
 import { type Customer, type CustomerPin, formatCustomerAddress } from '@/domain/customer';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { ScreenProps } from '@/navigation/types';
 import { useGetCustomerQuery, useSaveCustomerPinMutation } from '@/store/customerApi';
@@ -12,7 +12,7 @@ import { PinEditor } from '../shared/PinEditor';
 
 function StoredPinEditor({ customer, shouldLocate }: { customer: Customer; shouldLocate?: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [saveCustomerPin] = useSaveCustomerPinMutation();
   // Saving gives the customer a pin, which must not restart the editor while the screen closes.
   const [shouldFindTown] = useState(shouldLocate || !customer.pin);
@@ -22,7 +22,7 @@ function StoredPinEditor({ customer, shouldLocate }: { customer: Customer; shoul
   async function savePin(pin: CustomerPin) {
     await saveCustomerPin({ customerId: customer.id, pin }).unwrap();
     liftDiscardGuard();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

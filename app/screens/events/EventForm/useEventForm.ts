@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/context/FeedbackContext';
 import { type EventDraft, eventSchema } from '@/domain/event';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useDeleteEventMutation, useSaveEventMutation } from '@/store/eventApi';
@@ -14,6 +15,7 @@ import { useEventDraft } from './useEventDraft';
 export function useEventForm(initialValues: EventDraft, isRestored: boolean) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { requestConfirmation } = useFeedback();
   const [saveEvent] = useSaveEventMutation();
   const [deleteEvent] = useDeleteEventMutation();
@@ -36,7 +38,7 @@ export function useEventForm(initialValues: EventDraft, isRestored: boolean) {
   function closeForm() {
     draft.closeDraft();
     liftDiscardGuard();
-    navigation.goBack();
+    closeScreen();
   }
 
   const [saveForm, isSaving] = useAsyncAction(async () => {

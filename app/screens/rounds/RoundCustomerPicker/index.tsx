@@ -14,6 +14,7 @@ import { useFeedback } from '@/context/FeedbackContext';
 import type { Customer } from '@/domain/customer';
 import { MAX_STOP_COUNT, type RoundWithStops } from '@/domain/round';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { ScreenProps } from '@/navigation/types';
 import { useAddStopsMutation, useGetRoundQuery } from '@/store/roundApi';
@@ -22,6 +23,7 @@ import { joinDefined } from '@/utils/joinDefined';
 function CustomerPicker({ round }: { round: RoundWithStops }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { showMessage } = useFeedback();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const liftDiscardGuard = useDiscardGuard(selectedIds.length > 0);
@@ -29,7 +31,7 @@ function CustomerPicker({ round }: { round: RoundWithStops }) {
   const [addSelection, isAdding] = useAsyncAction(async () => {
     await addStops({ roundId: round.id, customerIds: selectedIds }).unwrap();
     liftDiscardGuard();
-    navigation.goBack();
+    closeScreen();
   });
 
   function toggleCustomer(customerId: string) {

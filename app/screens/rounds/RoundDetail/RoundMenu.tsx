@@ -6,6 +6,7 @@ import { RoundFormSheet } from '@/components/RoundFormSheet';
 import { useFeedback } from '@/context/FeedbackContext';
 import { getNextWeeklyDate, type RoundInput, type RoundWithStops } from '@/domain/round';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useToday } from '@/hooks/useToday';
 import { useDeleteRoundMutation, useDuplicateRoundMutation, useUpdateRoundMutation } from '@/store/roundApi';
 import { RescheduleSheet } from './RescheduleSheet';
@@ -13,6 +14,7 @@ import { RescheduleSheet } from './RescheduleSheet';
 export function RoundMenu({ round }: { round: RoundWithStops }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const today = useToday();
   const { requestConfirmation } = useFeedback();
   const [updateRound] = useUpdateRoundMutation();
@@ -36,7 +38,7 @@ export function RoundMenu({ round }: { round: RoundWithStops }) {
     });
     if (!isConfirmed) return;
     await deleteRound(roundId).unwrap();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (
