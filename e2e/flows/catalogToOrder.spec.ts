@@ -1,5 +1,6 @@
 import { expect, test } from '../support/app';
-import { createTextFile, createZipFile, openMediaImport, readImageSize } from '../support/catalog';
+import { createZipFile, openMediaImport, readImageSize } from '../support/catalog';
+import { createFile } from '../support/importFiles';
 import { openFirstPicker } from '../support/mainJob';
 
 const PRICE_LIST = [
@@ -19,7 +20,7 @@ test('an agent imports a price list and its photos, then orders from the image g
   await app.pressButton('Save');
 
   await app.pressButton('Import a price list');
-  await app.chooseFiles('Choose a file', createTextFile('prices.csv', PRICE_LIST));
+  await app.chooseFiles('Choose a file', createFile('prices.csv', PRICE_LIST));
   await app.pressButton('Import 2 products');
 
   const archive = createZipFile('photos.zip', [
@@ -27,7 +28,7 @@ test('an agent imports a price list and its photos, then orders from the image g
     await app.createImageFile('Photos/OL_750.PNG', { width: 300, height: 400 }),
     await app.createImageFile('Photos/caffè.png'.normalize('NFD')),
     await app.createImageFile('Photos/IMG_0412.png'),
-    createTextFile('__MACOSX/Photos/._OL_750.PNG', 'metadata'),
+    createFile('__MACOSX/Photos/._OL_750.PNG', 'metadata'),
   ]);
   await openMediaImport(app);
   await app.chooseFiles('Choose files', archive);

@@ -1,4 +1,5 @@
-import { createTextFile, createZipFile, openDemoProduct, openMediaImport } from '../support/catalog';
+import { createZipFile, openDemoProduct, openMediaImport } from '../support/catalog';
+import { createFile } from '../support/importFiles';
 import { test } from '../support/screenshots';
 
 test('catalog tab', async ({ app, capture }) => {
@@ -66,7 +67,7 @@ test('product form', async ({ app, capture }) => {
   await app.pressButton('Cancel');
   await app.pressButton(/^Technical sheet/);
   await capture('product-sheet-menu');
-  await app.chooseFiles('Replace', createTextFile('sheet.pdf', '<html>'));
+  await app.chooseFiles('Replace', createFile('sheet.pdf', '<html>'));
   await capture('product-sheet-rejected');
 });
 
@@ -89,7 +90,7 @@ test('photo and sheet import', async ({ app, capture, page }) => {
   await app.openTab('Catalog');
   await openMediaImport(app);
   await capture('media-import-intro');
-  await app.chooseFiles('Choose files', createTextFile('photos.zip', 'truncated'));
+  await app.chooseFiles('Choose files', createFile('photos.zip', 'truncated'));
   await capture('media-import-damaged');
   await app.pressButton('Close');
   await openMediaImport(app);
@@ -97,8 +98,8 @@ test('photo and sheet import', async ({ app, capture, page }) => {
   const files = [
     ...Array.from({ length: 99 }, (_, index) => ({ ...image, name: `photos/SG-340_${index + 1}.png` })),
     { ...image, name: 'photos/IMG_0412.JPG' },
-    createTextFile('sheets/OL-750.pdf', '%PDF-1.4'),
-    createTextFile('sheets/PA-512.pdf', '<html>'),
+    createFile('sheets/OL-750.pdf', '%PDF-1.4'),
+    createFile('sheets/PA-512.pdf', '<html>'),
   ];
   await app.chooseFiles('Choose files', createZipFile('Valverde 2027.zip', files));
   await app.getButton('Import 100 files').waitFor();

@@ -6,11 +6,6 @@ export function createZipFile(name, files) {
   return { name, mimeType: 'application/zip', buffer: Buffer.from(zipSync(entries)) };
 }
 
-/** Returns a file for `chooseFiles`. */
-export function createTextFile(name, text) {
-  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) };
-}
-
 export async function openMediaImport(app) {
   await app.pressButton('Import');
   await app.pressButton('Photos and sheets');

@@ -1,3 +1,4 @@
+/** Returns a file for `chooseFiles`. */
 export function createFile(name, content) {
   return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
 }

@@ -21,7 +21,7 @@ export function TradeTermsScreen({ navigation, route }: ScreenProps<'TradeTerms'
   const { customerId } = route.params;
   const { data: customer } = useGetCustomerQuery(customerId);
   const termsQuery = useListTradeTermsQuery(customerId);
-  const summarizeTerms = useTermsSummary();
+  const summarizeTerms = useTermsSummary('\n');
   return (
     <Screen>
       <TitleBar title={t('tradeTerms.title')} subtitle={customer?.businessName} />
