@@ -23,7 +23,7 @@ export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined }
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
-export type ScreenRegistry<Names extends keyof StackRoutes> = { [Name in Names]?: ComponentType<ScreenProps<Name>> };
+export type ScreenRegistry<Names extends keyof StackRoutes> = { [Name in Names]: ComponentType<ScreenProps<Name>> };
 
 declare global {
   namespace ReactNavigation {

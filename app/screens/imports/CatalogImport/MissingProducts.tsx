@@ -11,6 +11,7 @@ import { SPACING } from '@/config/theme';
 import { useFeedback } from '@/context/FeedbackContext';
 import { listProductRows, type PriceListPlan } from '@/domain/import/priceList';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useImportOperations } from '@/store/importOperations';
 import { useSettings } from '@/store/settingsApi';
@@ -19,6 +20,7 @@ import { useSettings } from '@/store/settingsApi';
 export function MissingProducts({ supplierId, plan }: { supplierId: string; plan: PriceListPlan }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { requestConfirmation, showMessage } = useFeedback();
   const { currency } = useSettings();
   const { formatMoney } = useFormatter();
@@ -37,7 +39,7 @@ export function MissingProducts({ supplierId, plan }: { supplierId: string; plan
     if (!isConfirmed) return;
     await archiveMissingProducts({ supplierId, products });
     showMessage(t('imports.catalog.archived', { count }));
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -12,6 +12,7 @@ import type { PriceListChoices } from '@/domain/import/productRow';
 import type { ImportSource } from '@/domain/import/source';
 import type { Table, TableQuestion } from '@/domain/import/table';
 import type { Task } from '@/domain/import/task';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { ScreenProps } from '@/navigation/types';
 import { useImportOperations } from '@/store/importOperations';
 import { useSupplier } from '@/store/supplierApi';
@@ -23,6 +24,7 @@ import { PriceListRows } from './PriceListRows';
 
 export function CatalogImportScreen({ route, navigation }: ScreenProps<'CatalogImport'>) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { showMessage } = useFeedback();
   const { previewCatalogImport, importCatalog } = useImportOperations();
   const { supplierId } = route.params;
@@ -42,7 +44,7 @@ export function CatalogImportScreen({ route, navigation }: ScreenProps<'CatalogI
       await importCatalog({ supplierId, table, plan }, task);
       if (plan.missingProducts.length > 0 && navigation.isFocused()) return setImportedPlan(plan);
       showMessage(t('imports.catalog.done', { count: listProductRows(plan).length }));
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     });
   }
 

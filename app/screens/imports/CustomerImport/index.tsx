@@ -8,15 +8,16 @@ import type { CustomerRow } from '@/domain/import/customerList';
 import type { ImportSource } from '@/domain/import/source';
 import type { TableChoices } from '@/domain/import/table';
 import type { Task } from '@/domain/import/task';
-import type { ScreenProps } from '@/navigation/types';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import type { CustomerListPreview } from '@/services/import/customerImport';
 import { useImportOperations } from '@/store/importOperations';
 import { ImportSteps } from '../shared/ImportSteps';
 import { useImportSession } from '../shared/useImportSession';
 import { CustomerRows } from './CustomerRows';
 
-export function CustomerImportScreen({ navigation }: ScreenProps<'CustomerImport'>) {
+export function CustomerImportScreen() {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { showMessage } = useFeedback();
   const { previewCustomerImport, importCustomers } = useImportOperations();
   const session = useImportSession<TableChoices<CustomerField>, CustomerListPreview>(
@@ -31,7 +32,7 @@ export function CustomerImportScreen({ navigation }: ScreenProps<'CustomerImport
     session.runWrite(async (task) => {
       await importCustomers(rows, task);
       showMessage(t('imports.customers.done', { count: rows.length }));
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     });
   }
 

@@ -13,6 +13,7 @@ import { SPACING } from '@/config/theme';
 import { useFeedback } from '@/context/FeedbackContext';
 import { extractOrderHeader, type OrderWithLines } from '@/domain/order';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { LineSheet } from '../shared/LineSheet';
 import { OrderLineRow } from '../shared/OrderLineRow';
 import { OrderMenu } from '../shared/OrderMenu';
@@ -30,6 +31,7 @@ interface DraftEditorProps {
 export function DraftEditor({ initialHeader, order }: DraftEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { showMessage } = useFeedback();
   const { header, hasFailedWrite, changeHeader, saveHeader, liftDiscardGuard } = useDraftHeader(
     initialHeader,
@@ -47,7 +49,7 @@ export function DraftEditor({ initialHeader, order }: DraftEditorProps) {
   const [saveAndClose] = useAsyncAction(async () => {
     await saveHeader();
     liftDiscardGuard();
-    navigation.goBack();
+    closeScreen();
   });
   const [openSignature] = useAsyncAction(async () => {
     if (lines.length === 0) return showMessage(t('errors.orderHasNoLines'));

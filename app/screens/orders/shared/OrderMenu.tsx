@@ -4,6 +4,7 @@ import { MenuButton } from '@/components/MenuButton';
 import { useFeedback } from '@/context/FeedbackContext';
 import { canTransition, type Order } from '@/domain/order';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import {
   useCancelOrderMutation,
   useDeleteDraftMutation,
@@ -15,6 +16,7 @@ import {
 export function OrderMenu({ order }: { order: Order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { requestConfirmation } = useFeedback();
   const [duplicateOrder] = useDuplicateOrderMutation();
   const [markOrderSent] = useMarkOrderSentMutation();
@@ -36,7 +38,7 @@ export function OrderMenu({ order }: { order: Order }) {
     });
     if (!isConfirmed) return;
     await cancelOrder(id).unwrap();
-    if (status === 'draft') navigation.goBack();
+    if (status === 'draft') closeScreen();
   });
   const [confirmAndDelete] = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -47,7 +49,7 @@ export function OrderMenu({ order }: { order: Order }) {
     });
     if (!isConfirmed) return;
     await deleteDraft(id).unwrap();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/ActionFooter';
@@ -10,6 +9,7 @@ import { useAdapters } from '@/context/AdaptersContext';
 import { useFeedback } from '@/context/FeedbackContext';
 import { BACKUP_MIME_TYPE } from '@/domain/backup';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ExportedBackup } from '@/services/backup/exportBackup';
 import { deleteTemporaryPath } from '@/services/temporaryFiles';
@@ -19,7 +19,7 @@ import { RecordCountTable } from '../shared/RecordCountTable';
 
 export function ExportedFile({ backup }: { backup: ExportedBackup }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { documentSharer, fileStorage } = useAdapters();
   const { requestConfirmation, showMessage } = useFeedback();
   const { formatFileSize } = useFormatter();
@@ -62,7 +62,7 @@ export function ExportedFile({ backup }: { backup: ExportedBackup }) {
   const [deliverFile, isDelivering] = useAsyncAction(async (transferFile: () => Promise<boolean>) => {
     if (!(await transferFile())) return;
     showMessage(t('backup.export.saved'));
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   });
 
   return (
