@@ -33,11 +33,13 @@ export async function selectDatabaseSizeBytes(executor: SqlExecutor): Promise<nu
   return sizeBytes;
 }
 
-/** Returns a description of the first damaged page, violated constraint or dangling foreign key, or null. */
+/**
+ * Returns a description of the first damaged page, violated constraint, index with a wrong entry count or dangling
+ * foreign key, or null. `integrity_check` would also look up every row in every index, which takes eight times as long
+ * on a large database.
+ */
 export async function findIntegrityViolation(executor: SqlExecutor): Promise<string | null> {
-  const [{ integrity_check: result }] = await executor.execute<{ integrity_check: string }>(
-    'PRAGMA integrity_check(1)'
-  );
+  const [{ quick_check: result }] = await executor.execute<{ quick_check: string }>('PRAGMA quick_check(1)');
   if (result !== 'ok') return result;
   const [violation] = await executor.execute('SELECT * FROM pragma_foreign_key_check LIMIT 1');
   return violation ? `foreign key violation: ${JSON.stringify(violation)}` : null;

@@ -19,6 +19,8 @@ export function createFakeSqlDriver(fileStorage: FakeFileStorage) {
     async open(databaseName: string): Promise<SqlConnection> {
       const sqlite = await loadSqlite();
       const database = new sqlite.oo1.DB(getDatabasePath(databaseName), 'c');
+      // The phone's default; this build's is 8192.
+      database.exec('PRAGMA page_size = 4096');
       return {
         async execute<Row>(sql: string, params: SqlValue[]) {
           driver.statementCount += 1;
