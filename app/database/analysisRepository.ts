@@ -93,12 +93,14 @@ export async function selectAnalysisMatches(executor: SqlExecutor, analysis: Ana
     [...activityParams, ...matchParams]
   );
   const tuples: MatchTuple[] = JSON.parse(json);
-  return tuples.map(([id, businessName, lat, lon, isApproximate, lastActivity, isFromDraft]) => ({
-    id,
-    businessName,
-    pin: lat === null || lon === null ? null : { lat, lon, isApproximate: isApproximate === 1 },
-    lastActivity,
-    isFromDraft: isFromDraft === 1,
+  // Destructuring a tuple runs the iterator protocol, which is slow in an interpreter.
+  return tuples.map((tuple) => ({
+    id: tuple[0],
+    businessName: tuple[1],
+    pin:
+      tuple[2] === null || tuple[3] === null ? null : { lat: tuple[2], lon: tuple[3], isApproximate: tuple[4] === 1 },
+    lastActivity: tuple[5],
+    isFromDraft: tuple[6] === 1,
   }));
 }
 

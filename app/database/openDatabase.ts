@@ -6,6 +6,8 @@ export const DATABASE_NAME = 'orderfolio.sqlite';
 
 export const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',
+  // Keys are UUID strings, so the default of 4096 makes deep indexes. It applies to a new file only, and before WAL.
+  'PRAGMA page_size = 8192',
   'PRAGMA journal_mode = WAL',
   'PRAGMA synchronous = FULL',
   // In KiB, allocated on demand. The default of 2 MB holds none of the indexes that an import or an analysis reads.

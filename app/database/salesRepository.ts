@@ -52,14 +52,15 @@ export function selectTopCustomers(executor: SqlExecutor, filter: RankingFilter)
   );
 }
 
+/** IN visits the orders by id, so the covering index of the lines is read in one forward pass. */
 export function selectTopProducts(executor: SqlExecutor, filter: RankingFilter): Promise<RankedSale[]> {
   const where = buildSalesConditions(filter);
   return executor.execute(
     `SELECT id, name, subtotalCents
      FROM (
        SELECT product_id, total(line_total_cents) AS subtotalCents
-       FROM orders CROSS JOIN order_lines ON order_id = orders.id WHERE ${where.sql}
-       GROUP BY product_id ORDER BY subtotalCents DESC LIMIT ${RANKING_LENGTH}
+       FROM order_lines WHERE order_id IN (SELECT id FROM orders WHERE ${where.sql})
+       GROUP BY +product_id ORDER BY subtotalCents DESC LIMIT ${RANKING_LENGTH}
      ) JOIN products ON id = product_id
      ORDER BY subtotalCents DESC`,
     where.params

@@ -69,10 +69,12 @@ export function buildAnalysisResults(matches: AnalysisMatch[], { position, radiu
   const hasRadius = position !== null && radiusKm !== null;
   const results: AnalysisResult[] = [];
   let excludedCount = 0;
-  for (const match of matches) {
-    const distanceKm = position && match.pin && calculateDistanceKm(position, match.pin);
+  for (const { id, businessName, pin, lastActivity, isFromDraft } of matches) {
+    const distanceKm = position && pin && calculateDistanceKm(position, pin);
     if (hasRadius && distanceKm === null) excludedCount += 1;
-    else if (!hasRadius || (distanceKm ?? 0) <= radiusKm) results.push({ ...match, distanceKm });
+    else if (!hasRadius || (distanceKm ?? 0) <= radiusKm) {
+      results.push({ id, businessName, pin, lastActivity, isFromDraft, distanceKm });
+    }
   }
   if (sort === 'distance') {
     results.sort((left, right) => (left.distanceKm ?? Number.MAX_VALUE) - (right.distanceKm ?? Number.MAX_VALUE));

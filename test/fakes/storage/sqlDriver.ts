@@ -19,8 +19,6 @@ export function createFakeSqlDriver(fileStorage: FakeFileStorage) {
     async open(databaseName: string): Promise<SqlConnection> {
       const sqlite = await loadSqlite();
       const database = new sqlite.oo1.DB(getDatabasePath(databaseName), 'c');
-      // The phone's default; this build's is 8192.
-      database.exec('PRAGMA page_size = 4096');
       return {
         async execute<Row>(sql: string, params: SqlValue[]) {
           driver.statementCount += 1;
@@ -37,10 +35,8 @@ export function createFakeSqlDriver(fileStorage: FakeFileStorage) {
     getDatabasePath,
     async importDatabaseFile(sourcePath: string, databaseName: string): Promise<void> {
       const { capi } = await loadSqlite();
-      capi.sqlite3_js_posix_create_file(
-        getDatabasePath(databaseName),
-        new Uint8Array(fileStorage.readFile(sourcePath))
-      );
+      const { buffer, byteOffset, length } = fileStorage.readFile(sourcePath);
+      capi.sqlite3_js_posix_create_file(getDatabasePath(databaseName), new Uint8Array(buffer, byteOffset, length));
       fileStorage.files.delete(sourcePath);
     },
     async exportDatabaseFile(databaseName: string, destinationPath: string): Promise<void> {
@@ -48,7 +44,7 @@ export function createFakeSqlDriver(fileStorage: FakeFileStorage) {
       const database = new oo1.DB(getDatabasePath(databaseName), 'r');
       const content = capi.sqlite3_js_db_export(database);
       database.close();
-      fileStorage.writeFile(destinationPath, Buffer.from(content));
+      fileStorage.writeFile(destinationPath, Buffer.from(content.buffer, content.byteOffset, content.length));
       await driver.deleteDatabase(databaseName);
     },
     async deleteDatabase(databaseName: string): Promise<void> {

@@ -58,7 +58,7 @@ export const ORDER_SCHEMA = [
     line_total_cents INTEGER NOT NULL,
     line_vat_cents INTEGER NOT NULL
   ) STRICT`,
-  'CREATE INDEX order_lines_by_order ON order_lines (order_id, sort_index)',
+  'CREATE INDEX order_lines_by_order ON order_lines (order_id, sort_index, product_id, line_total_cents)',
   'CREATE INDEX order_lines_by_product ON order_lines (product_id, order_id)',
   `CREATE TABLE trade_terms (
     customer_id TEXT NOT NULL REFERENCES customers (id) ON DELETE CASCADE,
