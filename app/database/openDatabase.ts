@@ -11,7 +11,7 @@ export const CONNECTION_PRAGMAS = [
   'PRAGMA journal_mode = WAL',
   'PRAGMA synchronous = FULL',
   // In KiB, allocated on demand. The default of 2 MB holds none of the indexes that an import or an analysis reads.
-  'PRAGMA cache_size = -65536',
+  'PRAGMA cache_size = -131072',
   // Android has none of the directories in which SQLite looks for temporary files.
   'PRAGMA temp_store = MEMORY',
   // A restore or an import would otherwise leave the WAL file at its peak size.
