@@ -1,12 +1,12 @@
 import fc from 'fast-check';
+import { convertActivityToDate } from '@/domain/analysis';
+import { addCalendarDays } from '@/domain/calendarDate';
 import { insertCustomer } from '../../test/builders/customers';
 import { insertOrder } from '../../test/builders/orders';
 import { insertProduct } from '../../test/builders/products';
 import { insertSupplier } from '../../test/builders/suppliers';
 import { TODAY } from '../../test/constants';
 import { createTestDependencies } from '../../test/createTestDependencies';
-import { addCalendarDays } from '@/domain/calendarDate';
-import { convertActivityToDate } from '@/domain/analysis';
 import { selectAnalysisMatches } from './analysisRepository';
 import { insertRows } from './sql';
 
