@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyListView } from '@/components/EmptyListView';
@@ -7,7 +7,7 @@ import { NoticeBanner } from '@/components/NoticeBanner';
 import { CardList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { SPACING } from '@/config/theme';
-import type { AnalysisSort } from '@/domain/analysis';
+import type { AnalysisResult, AnalysisSort } from '@/domain/analysis';
 import { usePosition } from '@/hooks/usePosition';
 import { useToday } from '@/hooks/useToday';
 import { CriteriaChips } from './CriteriaChips';
@@ -33,7 +33,19 @@ export function AnalysisView() {
   const query = useAnalysisResults(buildAnalysis(criteria, today), { position: location.position, radiusKm, sort });
   const { results = [], excludedCount = 0, type = criteria.type } = query.data ?? {};
   const closeSelection = useCallback(() => setIsSelecting(false), []);
-  const context = { type, today, position: location.position, hasSupplier: criteria.supplierId !== undefined };
+  const { position } = location;
+  const hasSupplier = criteria.supplierId !== undefined;
+  const context = useMemo(() => ({ type, today, position, hasSupplier }), [type, today, position, hasSupplier]);
+  const renderResult = useCallback(
+    (result: AnalysisResult) => (
+      <ResultRow
+        result={result}
+        context={context}
+        onPress={() => navigation.navigate('CustomerDetail', { customerId: result.id })}
+      />
+    ),
+    [context, navigation]
+  );
   const canClearFilters = hasFilters(criteria) || (radiusKm !== null && location.position !== null);
 
   function clearFilters() {
@@ -50,13 +62,7 @@ export function AnalysisView() {
   return (
     <CardList
       items={results}
-      renderItem={(result) => (
-        <ResultRow
-          result={result}
-          context={context}
-          onPress={() => navigation.navigate('CustomerDetail', { customerId: result.id })}
-        />
-      )}
+      renderItem={renderResult}
       header={
         <View style={styles.header}>
           <TypeTiles criteria={criteria} onChange={changeCriteria} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
@@ -11,6 +11,7 @@ import { CardList, PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { SearchField } from '@/components/SearchField';
 import { LAYOUT } from '@/config/layout';
+import type { ProductListItem } from '@/domain/product';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useListAnalysisCategoriesQuery, useListOrderedProductsInfiniteQuery } from '@/store/analysisApi';
 import type { CriteriaProps } from './criteria';
@@ -84,6 +85,18 @@ function ProductChoices({ criteria, onChange }: CriteriaProps) {
     supplierId: criteria.supplierId,
     query: useDebouncedValue(searchText),
   });
+  const renderProduct = useCallback(
+    ({ id, name, code, thumbnailPath }: ProductListItem) => (
+      <CardRow
+        title={name}
+        subtitle={code}
+        leading={<ImageThumbnail mediaPath={thumbnailPath} size={44} />}
+        isHighlighted={id === criteria.product?.id}
+        onPress={() => onChange({ product: { id, name } })}
+      />
+    ),
+    [criteria, onChange]
+  );
   return (
     <>
       <View style={LAYOUT.controls}>
@@ -91,15 +104,7 @@ function ProductChoices({ criteria, onChange }: CriteriaProps) {
       </View>
       <PagedList
         query={productsQuery}
-        renderItem={({ id, name, code, thumbnailPath }) => (
-          <CardRow
-            title={name}
-            subtitle={code}
-            leading={<ImageThumbnail mediaPath={thumbnailPath} size={44} />}
-            isHighlighted={id === criteria.product?.id}
-            onPress={() => onChange({ product: { id, name } })}
-          />
-        )}
+        renderItem={renderProduct}
         emptyView={
           searchText ? (
             <NoMatchView onClear={() => setSearchText('')} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyListView, NoMatchView } from '@/components/EmptyListView';
@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TitleBar } from '@/components/TitleBar';
 import { LAYOUT } from '@/config/layout';
+import type { CustomerListItem } from '@/domain/customer';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePosition } from '@/hooks/usePosition';
 import { useToday } from '@/hooks/useToday';
@@ -35,6 +36,10 @@ export function CustomerListScreen() {
   const customersQuery = origin ? byDistanceQuery : byNameQuery;
   const isFirstUse = searchText === '' && query === '' && customersQuery.currentData?.pages[0].length === 0;
 
+  const renderCustomer = useCallback(
+    (customer: CustomerListItem) => <CustomerRow customer={customer} position={position} today={today} />,
+    [position, today]
+  );
   const createCustomer = () => navigation.navigate('CustomerForm', {});
   const importAction = {
     icon: 'tray-arrow-down',
@@ -85,7 +90,7 @@ export function CustomerListScreen() {
       )}
       <PagedList
         query={customersQuery}
-        renderItem={(customer) => <CustomerRow customer={customer} position={position} today={today} />}
+        renderItem={renderCustomer}
         emptyView={
           isFirstUse ? (
             <EmptyListView

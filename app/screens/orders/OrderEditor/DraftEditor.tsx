@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
@@ -11,7 +11,7 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { TitleBar } from '@/components/TitleBar';
 import { SPACING } from '@/config/theme';
 import { useFeedback } from '@/context/FeedbackContext';
-import { extractOrderHeader, type OrderWithLines } from '@/domain/order';
+import { extractOrderHeader, type OrderLine, type OrderWithLines } from '@/domain/order';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { LineSheet } from '../shared/LineSheet';
@@ -40,6 +40,12 @@ export function DraftEditor({ initialHeader, order }: DraftEditorProps) {
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
   const lines = order?.lines ?? [];
   const editedLine = lines.find(({ id }) => id === editedLineId);
+  const currency = order?.currency;
+  const renderLine = useCallback(
+    (line: OrderLine) =>
+      currency && <OrderLineRow line={line} currency={currency} onEdit={() => setEditedLineId(line.id)} />,
+    [currency]
+  );
 
   function openPicker(pickerHeader = header) {
     if (isCompleteHeader(pickerHeader)) navigation.navigate('ProductPicker', { header: pickerHeader });
@@ -68,9 +74,7 @@ export function DraftEditor({ initialHeader, order }: DraftEditorProps) {
       </TitleBar>
       <CardList
         items={lines}
-        renderItem={(line) =>
-          order && <OrderLineRow line={line} currency={order.currency} onEdit={() => setEditedLineId(line.id)} />
-        }
+        renderItem={renderLine}
         header={
           <View style={styles.header}>
             <PartyRows
