@@ -39,10 +39,11 @@ export async function forEachBatch<Item>(
   items: Item[],
   task: Task,
   phase: TaskProgress['phase'],
-  processBatch: (batch: Item[]) => void | Promise<void>
+  processBatch: (batch: Item[]) => void | Promise<void>,
+  batchSize = BATCH_SIZE
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-    await processBatch(items.slice(startIndex, startIndex + BATCH_SIZE));
-    await task.reportProgress(phase, Math.min(1, (startIndex + BATCH_SIZE) / items.length));
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+    await processBatch(items.slice(startIndex, startIndex + batchSize));
+    await task.reportProgress(phase, Math.min(1, (startIndex + batchSize) / items.length));
   }
 }

@@ -15,6 +15,7 @@ import {
   type PriceListPlan,
   type PriceListPreview,
   previewPriceList,
+  type ProductRow,
   type StoredProduct,
 } from '@/domain/import/priceList';
 import type { ProductField } from '@/domain/import/productFields';
@@ -27,6 +28,9 @@ import { getSettings } from '../settings';
 import { createIdSequence } from './idSequence';
 
 const STORED_PRODUCT_PAGE_SIZE = 5000;
+
+/** Each statement journals every index page that it changes, so fewer statements copy fewer pages. */
+const WRITE_BATCH_SIZE = 5000;
 
 async function listStoredProducts({ database }: Dependencies, supplierId: string, task: Task) {
   const products: StoredProduct[] = [];
@@ -59,7 +63,7 @@ export async function importCatalog(
   const now = getCurrentInstant(dependencies);
   const createId = createIdSequence();
   await dependencies.database.runTransaction(async (transaction) => {
-    await forEachBatch(listProductRows(plan), task, 'writing', async (rows) => {
+    async function writeRows(rows: ProductRow[]): Promise<void> {
       const newProducts = rows
         .filter((row) => !row.storedProduct)
         .map(({ codeKey, values }) => ({
@@ -70,7 +74,8 @@ export async function importCatalog(
       const storedRows = rows.filter((row) => row.storedProduct);
       await insertProducts(transaction, supplierId, newProducts, now);
       await updateProducts(transaction, supplierId, storedRows, now);
-    });
+    }
+    await forEachBatch(listProductRows(plan), task, 'writing', writeRows, WRITE_BATCH_SIZE);
     await refreshProductCount(transaction, supplierId);
     await upsertRememberedColumns(transaction, supplierId, buildRememberedColumns(table.columns, table.mapping));
     await upsertSettings(transaction, { catalogSupplierId: supplierId });
