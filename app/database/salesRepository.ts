@@ -53,17 +53,25 @@ export function selectTopCustomers(executor: SqlExecutor, filter: RankingFilter)
 }
 
 /** IN visits the orders by id, so the covering index of the lines is read in one forward pass. */
+/** A product has one supplier, so the top products are among each supplier's own. Several small sorts beat a large one. */
 export function selectTopProducts(executor: SqlExecutor, filter: RankingFilter): Promise<RankedSale[]> {
-  const where = buildSalesConditions(filter);
+  const orderWhere = buildSalesConditions({ ...filter, supplierId: undefined });
+  const supplierWhere = combineConditions([filter.supplierId && ['suppliers.id = ?', filter.supplierId]]);
+  const supplierRankingJson = `
+    SELECT json_group_object(product_id, subtotalCents) FROM (
+      SELECT product_id, sum(line_total_cents) AS subtotalCents FROM order_lines
+      WHERE order_id IN (
+        SELECT id FROM orders INDEXED BY orders_by_supplier WHERE supplier_id = suppliers.id AND ${orderWhere.sql}
+      )
+      GROUP BY +product_id ORDER BY subtotalCents DESC LIMIT ${RANKING_LENGTH}
+    )`;
   return executor.execute(
-    `SELECT id, name, subtotalCents
-     FROM (
-       SELECT product_id, total(line_total_cents) AS subtotalCents
-       FROM order_lines WHERE order_id IN (SELECT id FROM orders WHERE ${where.sql})
-       GROUP BY +product_id ORDER BY subtotalCents DESC LIMIT ${RANKING_LENGTH}
-     ) JOIN products ON id = product_id
-     ORDER BY subtotalCents DESC`,
-    where.params
+    `SELECT products.id, products.name, ranking.value AS subtotalCents
+     FROM suppliers
+     CROSS JOIN json_each((${supplierRankingJson})) AS ranking
+     CROSS JOIN products ON products.id = ranking.key
+     WHERE ${supplierWhere.sql} ORDER BY subtotalCents DESC LIMIT ${RANKING_LENGTH}`,
+    [...orderWhere.params, ...supplierWhere.params]
   );
 }
 

@@ -105,6 +105,26 @@ test('ranks products by the sum of their lines', async () => {
   ]);
 });
 
+test.each([
+  ['all suppliers', false, ['Wine', 'Oil']],
+  ['one supplier', true, ['Oil']],
+])('ranks the products of %s', async (_description, isFiltered, expectedNames) => {
+  const supplierIds = [];
+  for (const [name, quantity] of [
+    ['Oil', 1],
+    ['Wine', 2],
+  ]) {
+    const supplierId = await insertSupplier(dependencies);
+    await insertSale({ supplierId, productId: await insertProduct(dependencies, supplierId, { name }), quantity });
+    supplierIds.push(supplierId);
+  }
+  const supplierId = isFiltered ? supplierIds[0] : undefined;
+
+  const products = await selectTopProducts(dependencies.database, { ...filter, supplierId, currency: 'EUR' });
+
+  expect(products.map(({ name }) => name)).toEqual(expectedNames);
+});
+
 test('exports one row per order', async () => {
   await insertSale({ supplierId: await insertSupplier(dependencies, { commissionPercent: 7.5 }), quantity: 4 });
 

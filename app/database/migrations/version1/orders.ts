@@ -34,7 +34,7 @@ export const ORDER_SCHEMA = [
   ) STRICT`,
   'CREATE INDEX orders_by_date ON orders (order_date, created_at)',
   'CREATE INDEX orders_by_status ON orders (status, order_date, created_at, supplier_id, currency, subtotal_cents)',
-  'CREATE INDEX orders_by_supplier ON orders (supplier_id, order_date, created_at, status)',
+  'CREATE INDEX orders_by_supplier ON orders (supplier_id, order_date, created_at, status, currency, id)',
   'CREATE INDEX orders_by_customer ON orders (customer_id, order_date, created_at, status, supplier_id, id)',
   'CREATE INDEX orders_by_signing_time ON orders (signed_at) WHERE signed_at IS NOT NULL',
   'CREATE INDEX orders_by_signature_path ON orders (signature_path) WHERE signature_path IS NOT NULL',
