@@ -37,6 +37,12 @@ test('returns the requested page', async () => {
   expect(await selectCodes({}, { limit: 1, offset: 1 })).toEqual(['CF-1']);
 });
 
+test('omits the categories of other suppliers', async () => {
+  await insertProduct(dependencies, await insertSupplier(dependencies), { category: 'Wine' });
+
+  expect(await selectCategories(dependencies.database, supplierId)).not.toContain('Wine');
+});
+
 test('lists each category once', async () => {
   expect(await selectCategories(dependencies.database, supplierId)).toEqual(['Coffee', 'Oils']);
 });

@@ -23,11 +23,12 @@ export function selectCatalogPage(
       ? [`id IN (SELECT product_id ${PURCHASED_LINES_SOURCE})`, filter.buyerId, filter.supplierId]
       : ['supplier_id = ?', filter.supplierId],
     ['is_archived = 0'],
-    filter.category && ['category = ?', filter.category],
+    // The unary plus keeps the scan on the index that is in display order.
+    filter.category && ['+category = ?', filter.category],
     ...buildSearchConditions('search_text', filter.query),
   ]);
   return executor.execute(
-    `SELECT ${PRODUCT_LIST_COLUMNS} FROM products WHERE ${where.sql} ORDER BY search_text, rowid LIMIT ? OFFSET ?`,
+    `SELECT ${PRODUCT_LIST_COLUMNS} FROM products WHERE ${where.sql} ORDER BY search_text, category, rowid LIMIT ? OFFSET ?`,
     [...where.params, page.limit, page.offset]
   );
 }
@@ -35,13 +36,15 @@ export function selectCatalogPage(
 /** Seeks from each category to the next in the index, where DISTINCT would read every product. */
 export async function selectCategories(executor: SqlExecutor, supplierId: string): Promise<string[]> {
   const selectNextCategory = (previousCategory: string) =>
-    `SELECT min(category) FROM products WHERE supplier_id = ?1 AND is_archived = 0 AND category > ${previousCategory}`;
+    `SELECT min(category) FROM products WHERE category > ${previousCategory}`;
   const rows = await executor.execute<{ value: string }>(
     `WITH RECURSIVE categories (value) AS (
        ${selectNextCategory("''")}
        UNION ALL SELECT (${selectNextCategory('value')}) FROM categories WHERE value IS NOT NULL
      )
-     SELECT value FROM categories WHERE value IS NOT NULL ORDER BY value COLLATE NOCASE`,
+     SELECT value FROM categories
+     WHERE EXISTS (SELECT 1 FROM products WHERE category = value AND supplier_id = ? AND is_archived = 0)
+     ORDER BY value COLLATE NOCASE`,
     [supplierId]
   );
   return rows.map((row) => row.value);

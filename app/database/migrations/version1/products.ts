@@ -16,10 +16,9 @@ export const PRODUCT_SCHEMA = [
     updated_at TEXT NOT NULL,
     UNIQUE (supplier_id, code_key)
   ) STRICT`,
-  'CREATE INDEX products_by_name ON products (supplier_id, search_text) WHERE is_archived = 0',
-  'CREATE INDEX products_by_category ON products (supplier_id, category, search_text) WHERE is_archived = 0',
-  // Analyses span all suppliers and include archived products.
-  'CREATE INDEX product_ids_by_category ON products (category, id)',
+  'CREATE INDEX products_by_name ON products (supplier_id, search_text, category) WHERE is_archived = 0',
+  // The category leads and archived products are included, because analyses span all of them.
+  'CREATE INDEX products_by_category ON products (category, supplier_id, is_archived, id)',
   'CREATE INDEX products_by_tech_sheet_path ON products (tech_sheet_path) WHERE tech_sheet_path IS NOT NULL',
   // source_key identifies the file that a bulk import read the image from, so that a second run skips it.
   `CREATE TABLE product_images (
