@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/server/chromium';
+import { BUNDLE_PATH } from './dev/server/page';
 
 const port = process.env.PORT ?? '8082';
 const baseURL = `http://127.0.0.1:${port}`;
@@ -28,8 +29,9 @@ export default defineConfig({
   webServer: {
     command: 'npm run dev',
     env: { PORT: port },
-    url: baseURL,
+    // The server answers this request once the first build has finished.
+    url: baseURL + BUNDLE_PATH,
     reuseExistingServer: !process.env.CI,
-    timeout: 120_000,
+    timeout: 600_000,
   },
 });

@@ -7,7 +7,7 @@ export interface SalesFilter {
 }
 
 /** Sums over signed and sent orders of one currency. */
-export interface SalesAmounts {
+interface SalesAmounts {
   orderCount: number;
   subtotalCents: number;
   totalCents: number;

@@ -3,7 +3,7 @@ import type { Coordinates } from '@/domain/distance';
 import type { MapRegion } from '@/domain/mapRegion';
 import type { Town } from '@/domain/towns';
 
-export interface UrlOpener {
+interface UrlOpener {
   /** Rejects when no installed app handles `url`. */
   openUrl(url: string): Promise<void>;
 }

@@ -8,7 +8,7 @@ import { createSqlExpressions } from './sqlExpressions';
 import { buildStatements, IMAGE_PATH, SIGNATURE_PATH, THUMBNAIL_PATH } from './statements';
 
 /** `largestCatalogSize` products belong to the first supplier; the others share the rest. */
-export const DATA_SET_SIZES = {
+const DATA_SET_SIZES = {
   usual: { productCount: 5000, largestCatalogSize: 500, customerCount: 1000, orderCount: 10_000, eventCount: 10_000 },
   large: {
     productCount: 100_000,

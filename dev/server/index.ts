@@ -2,13 +2,11 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import path from 'node:path';
 import Metro from 'metro';
 import sirv from 'sirv';
-import { renderPage } from './page';
+import { BUNDLE_PATH, renderPage } from './page';
 import { closePdfRenderer, handlePdfRequest } from './pdfEndpoint';
 
 const HOST = '127.0.0.1';
 const PORT = Number(process.env.PORT ?? 8081);
-const IS_DEVELOPMENT = process.env.PREVIEW_MODE !== 'production';
-const BUNDLE_PATH = `/dev/index.bundle?platform=web&dev=${IS_DEVELOPMENT}&minify=false`;
 
 const STATIC_DIRECTORIES = [
   'dev/public',
@@ -28,7 +26,7 @@ async function startServer(): Promise<void> {
         const pathname = request.url?.split('?')[0];
         if (pathname === '/pdf') return handlePdfRequest(request, response);
         if (pathname !== '/') return next();
-        response.writeHead(200, { 'Content-Type': 'text/html; charset=utf-8' }).end(renderPage(BUNDLE_PATH));
+        response.writeHead(200, { 'Content-Type': 'text/html; charset=utf-8' }).end(renderPage());
       },
       ...STATIC_DIRECTORIES.map((directory) => sirv(directory, { dev: true })),
     ],

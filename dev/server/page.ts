@@ -1,6 +1,10 @@
+const IS_DEVELOPMENT = process.env.PREVIEW_MODE !== 'production';
+
+export const BUNDLE_PATH = `/dev/index.bundle?platform=web&dev=${IS_DEVELOPMENT}&minify=false`;
+
 const FONT_FAMILIES = ['Raleway-Bold', 'Roboto-Regular', 'Roboto-Medium', 'Roboto-Bold', 'MaterialDesignIcons'];
 
-export function renderPage(bundlePath: string): string {
+export function renderPage(): string {
   const fontFaces = FONT_FAMILIES.map(
     (family) => `@font-face { font-family: '${family}'; src: url('/${family}.ttf'); }`
   );
@@ -24,7 +28,7 @@ export function renderPage(bundlePath: string): string {
   <body>
     <div id="root"><p>Loading Orderfolio…</p></div>
     <script type="module">import '/pdf.min.mjs';</script>
-    <script defer src="${bundlePath}"></script>
+    <script defer src="${BUNDLE_PATH}"></script>
   </body>
 </html>`;
 }

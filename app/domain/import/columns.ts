@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '../search';
 
-export interface FieldDefinition {
+interface FieldDefinition {
   /** Headers that name the field, as space-separated results of `buildHeaderKey`. Earlier entries take precedence. */
   headerKeys: string[];
   /** Headers that could also hold the field. Only the first entry of `headerKeys` takes precedence over them. */
