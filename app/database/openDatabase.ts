@@ -4,7 +4,7 @@ import { migrateDatabase, selectSchemaVersion } from './migrations';
 
 export const DATABASE_NAME = 'orderfolio.sqlite';
 
-export const CONNECTION_PRAGMAS = [
+const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',
   // Keys are UUID strings, so the default of 4096 makes deep indexes. It applies to a new file only, and before WAL.
   'PRAGMA page_size = 8192',
