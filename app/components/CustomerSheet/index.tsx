@@ -1,15 +1,40 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 import { ActionButton } from '@/components/ActionButton';
 import { BottomSheetModal } from '@/components/BottomSheetModal';
 import { CardRow } from '@/components/CardRow';
 import { CustomerSearchList } from '@/components/CustomerSearchList';
 import { InitialsAvatar } from '@/components/InitialsAvatar';
 import type { Customer } from '@/domain/customer';
+import { useGetCustomerQuery } from '@/store/customerApi';
 
+/** A customer that is created from the sheet is selected when its form closes. */
 export function CustomerSheet({ onSelect, onDismiss }: { onSelect(customer: Customer): void; onDismiss(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [newCustomerId] = useState(() => createUuid());
+  const [hasOpenedForm, setHasOpenedForm] = useState(false);
+  const { data: newCustomer } = useGetCustomerQuery(hasOpenedForm ? newCustomerId : skipToken);
+
+  function selectCustomer(customer: Customer) {
+    onDismiss();
+    onSelect(customer);
+  }
+
+  function openCustomerForm() {
+    setHasOpenedForm(true);
+    navigation.navigate('CustomerForm', { newCustomerId });
+  }
+
+  const onCustomerCreated = useEffectEvent(selectCustomer);
+  useEffect(() => {
+    if (isFocused && newCustomer) onCustomerCreated(newCustomer);
+  }, [isFocused, newCustomer]);
+
   return (
     <BottomSheetModal
       hasList
@@ -20,7 +45,7 @@ export function CustomerSheet({ onSelect, onDismiss }: { onSelect(customer: Cust
           variant="secondary"
           icon="plus"
           label={t('customers.new')}
-          onPress={() => navigation.navigate('CustomerForm', {})}
+          onPress={openCustomerForm}
         />
       }
     >
@@ -30,10 +55,7 @@ export function CustomerSheet({ onSelect, onDismiss }: { onSelect(customer: Cust
             title={customer.businessName}
             subtitle={customer.city}
             leading={<InitialsAvatar name={customer.businessName} />}
-            onPress={() => {
-              onDismiss();
-              onSelect(customer);
-            }}
+            onPress={() => selectCustomer(customer)}
           />
         )}
       />

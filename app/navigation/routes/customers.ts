@@ -4,7 +4,8 @@ import { CustomerPinScreen } from '@/screens/customers/CustomerPin';
 import type { ScreenRegistry } from '../types';
 
 export type CustomerRoutes = {
-  CustomerForm: { customerId?: string };
+  /** Edits `customerId`. Without it, creates a customer, whose id the caller can choose with `newCustomerId`. */
+  CustomerForm: { customerId?: string; newCustomerId?: string };
   CustomerDetail: { customerId: string };
   /** The editor starts at the customer's pin, or at the town with `shouldLocate` or without a pin. */
   CustomerPin: { customerId: string; shouldLocate?: boolean };

@@ -15,11 +15,11 @@ import { useGetCustomerQuery, useSaveCustomerMutation } from '@/store/customerAp
 import { PinField } from './PinField';
 import { useCustomerDeletion } from './useCustomerDeletion';
 
-function CustomerForm({ customer }: { customer?: CustomerDetail }) {
+function CustomerForm({ customer, newCustomerId }: { customer?: CustomerDetail; newCustomerId?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
-  const [customerId] = useState(() => customer?.id ?? createUuid());
+  const [customerId] = useState(() => customer?.id ?? newCustomerId ?? createUuid());
   const [saveCustomer] = useSaveCustomerMutation();
   // The city at the time that the pin was set.
   const [pinnedCity, setPinnedCity] = useState(customer?.city ?? '');
@@ -110,8 +110,8 @@ function StoredCustomerForm({ customerId }: { customerId: string }) {
 }
 
 export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>) {
-  const { customerId } = route.params;
-  return customerId ? <StoredCustomerForm customerId={customerId} /> : <CustomerForm />;
+  const { customerId, newCustomerId } = route.params;
+  return customerId ? <StoredCustomerForm customerId={customerId} /> : <CustomerForm newCustomerId={newCustomerId} />;
 }
 
 const styles = StyleSheet.create({ city: { flex: 1.6 } });
