@@ -3,7 +3,7 @@ import type { ShareOutcome } from '@/platform/documents';
 
 /** The simulated phone. Change it through `window.simulator`, or set `window.initialSimulator` before the page loads. */
 export interface Simulator {
-  deniedPermissions: PermissionName[];
+  deniedPermissions: (PermissionName | 'library')[];
   /** Null simulates the lack of a position fix. */
   position: { lat: number; lon: number } | null;
   /** `towns` is the release's lookup; the others select the fake geocoder's behaviour. */

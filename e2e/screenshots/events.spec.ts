@@ -53,7 +53,7 @@ test('video that cannot be played', async ({ app, capture }) => {
 });
 
 test('denied permissions', async ({ app, capture }) => {
-  await app.open({ isDemo: true, simulator: { deniedPermissions: ['microphone', 'notifications'] } });
+  await app.open({ isDemo: true, simulator: { deniedPermissions: ['microphone', 'library', 'notifications'] } });
   await app.pressButton(/reminders$/);
   await capture('reminders-denied');
   await app.pressButton('New event');
@@ -64,6 +64,9 @@ test('denied permissions', async ({ app, capture }) => {
   await app.pressButton(/Bottega del Portico/);
   await app.pressButton('Audio');
   await capture('events-microphone-denied');
+  await app.pressButton('Not now');
+  await app.pressButton('Library');
+  await capture('events-library-denied');
   await app.pressButton('Not now');
   await app.pressButton('Remind me', 'switch');
   await app.pressButton(/^Reminder date/);

@@ -1,4 +1,6 @@
+import { AppError } from '@/domain/errors';
 import type { MediaPicker, PickedMedia } from '@/platform/media';
+import { simulator } from '../../simulator';
 import { chooseFiles } from '../browserFiles';
 import type { BrowserFileStorage } from '../storage/fileStorage';
 
@@ -22,7 +24,10 @@ export function createMediaPicker(fileStorage: BrowserFileStorage): MediaPicker 
   }
 
   return {
-    async pickMedia({ type, allowsMultiple = false }) {
+    async pickMedia({ source, type, allowsMultiple = false }) {
+      if (source === 'library' && simulator.deniedPermissions.includes(source)) {
+        throw new AppError('mediaAccessDenied', 'simulator.deniedPermissions includes library');
+      }
       const files = await chooseFiles({ accept: ACCEPTED_TYPES[type], multiple: allowsMultiple });
       return Promise.all(files.map(storeFile));
     },
