@@ -1,26 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ImageThumbnail } from '@/components/ImageThumbnail';
 import { Touchable } from '@/components/Touchable';
 import { LAYOUT } from '@/config/layout';
-import { SPACING } from '@/config/theme';
+import { RADII, SPACING } from '@/config/theme';
 import type { ProductDetails } from '@/domain/product';
 import { ImagePager } from '../shared/ImagePager';
 import { ThumbnailStrip } from '../shared/ThumbnailStrip';
 
-const ASPECT_RATIO = 1.12;
-// Leaves room for the name and the price on a tablet in landscape.
-const MAX_WINDOW_HEIGHT_FRACTION = 0.55;
-
-export function Gallery({ product }: { product: ProductDetails }) {
+/** With `isFullBleed`, the images extend over the page margins. */
+export function Gallery({ product, isFullBleed }: { product: ProductDetails; isFullBleed: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION * ASPECT_RATIO;
   const [index, setIndex] = useState(0);
 
   if (product.images.length === 0) {
@@ -34,8 +30,8 @@ export function Gallery({ product }: { product: ProductDetails }) {
     );
   }
   return (
-    <View style={[styles.frame, { maxWidth }]}>
-      <View style={styles.pager}>
+    <View style={isFullBleed && styles.fullBleed}>
+      <View style={[styles.pager, !isFullBleed && styles.roundedPager]}>
         <ImagePager
           images={product.images}
           index={index}
@@ -57,8 +53,9 @@ export function Gallery({ product }: { product: ProductDetails }) {
 }
 
 const styles = StyleSheet.create({
-  placeholder: { minHeight: 160, marginHorizontal: SPACING.page },
-  frame: { width: '100%', alignSelf: 'center' },
-  pager: { aspectRatio: ASPECT_RATIO },
+  placeholder: { minHeight: 160 },
+  fullBleed: { marginHorizontal: -SPACING.page },
+  pager: { aspectRatio: 1.12 },
+  roundedPager: { borderRadius: RADII.card, overflow: 'hidden' },
   image: { flex: 1, borderRadius: 0 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { QueryScreen } from '@/components/QueryView';
 import { RoundButton } from '@/components/RoundButton';
@@ -25,8 +25,11 @@ function ProductDetail({ product }: { product: ProductDetails }) {
   const supplier = useSupplier(supplierId).data;
   const [restoreProduct] = useRestoreProductMutation();
   const [restoreToCatalog] = useAsyncAction(() => restoreProduct(productId).unwrap());
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const columnStyle = isLandscape && LAYOUT.fill;
   return (
-    <Screen>
+    <Screen isWide={isLandscape}>
       <TitleBar title={t('products.title')} subtitle={supplier?.name}>
         {!isArchived && (
           <RoundButton
@@ -44,19 +47,21 @@ function ProductDetail({ product }: { product: ProductDetails }) {
             action={{ label: t('products.restore'), onPress: restoreToCatalog }}
           />
         )}
-        <View style={styles.fullBleed}>
-          {/* An edit to the images returns the gallery to the first. */}
-          <Gallery key={images.map(({ id }) => id).join()} product={product} />
-        </View>
-        <View style={LAYOUT.stack}>
-          <ProductFacts product={product} />
-          {techSheet && (
-            <TechSheetRow
-              techSheet={techSheet}
-              trailingIcon="chevron-right"
-              onPress={() => navigation.navigate('TechSheet', { mediaPath: techSheet.path, productName: name })}
-            />
-          )}
+        <View style={isLandscape ? styles.columns : styles.rows}>
+          <View style={columnStyle}>
+            {/* An edit to the images returns the gallery to the first. */}
+            <Gallery key={images.map(({ id }) => id).join()} product={product} isFullBleed={!isLandscape} />
+          </View>
+          <View style={[LAYOUT.stack, columnStyle]}>
+            <ProductFacts product={product} />
+            {techSheet && (
+              <TechSheetRow
+                techSheet={techSheet}
+                trailingIcon="chevron-right"
+                onPress={() => navigation.navigate('TechSheet', { mediaPath: techSheet.path, productName: name })}
+              />
+            )}
+          </View>
         </View>
       </ScrollBody>
     </Screen>
@@ -72,4 +77,7 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>) {
   );
 }
 
-const styles = StyleSheet.create({ fullBleed: { marginHorizontal: -SPACING.page } });
+const styles = StyleSheet.create({
+  rows: { gap: SPACING.card },
+  columns: { flexDirection: 'row', gap: SPACING.title },
+});
