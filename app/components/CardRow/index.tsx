@@ -5,6 +5,10 @@ import { Touchable } from '@/components/Touchable';
 import { LAYOUT } from '@/config/layout';
 import { RADII, SPACING, useColors } from '@/config/theme';
 
+const MIN_CONTENT_WIDTH = 170;
+/** The padding, the widest leading image and its gap. */
+const MAX_WIDTH_AROUND_TEXTS = 3 * SPACING.card + 52;
+
 interface CardRowProps {
   title: string;
   subtitle?: string | null;
@@ -15,6 +19,8 @@ interface CardRowProps {
   controls?: ReactNode;
   /** Further lines under the subtitle. */
   children?: ReactNode;
+  /** The controls move to a line of their own when they would leave the texts less than this. */
+  minTextWidth?: number;
   isHighlighted?: boolean;
   /** When defined, screen readers announce the row as a checkbox. */
   isChecked?: boolean;
@@ -28,11 +34,16 @@ export function CardRow({
   trailing,
   controls,
   children,
+  minTextWidth = 0,
   isHighlighted,
   isChecked,
   onPress,
 }: CardRowProps) {
   const colors = useColors();
+  const contentStyle = [
+    styles.content,
+    { flexBasis: Math.max(MIN_CONTENT_WIDTH, minTextWidth + MAX_WIDTH_AROUND_TEXTS) },
+  ];
   const content = (
     <>
       {leading}
@@ -59,12 +70,12 @@ export function CardRow({
           role={isChecked === undefined ? 'button' : 'checkbox'}
           aria-checked={isChecked}
           onPress={onPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {controls ? <View style={[LAYOUT.row, styles.controls]}>{controls}</View> : null}
     </View>
@@ -77,7 +88,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
     padding: SPACING.card,
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,6 +12,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { joinDefined } from '@/utils/joinDefined';
 
+/** The mean width of a price's characters at 130% text size. */
+const PRICE_CHARACTER_WIDTH = 10;
+
 interface ProductCardProps {
   product: ProductListItem;
   currency: string;
@@ -39,9 +42,10 @@ export function ProductCard({
   const { formatMoney } = useFormatter();
   const isNarrow = useIsNarrowWindow();
   const caption = joinDefined([product.code, note]);
+  const priceText = formatMoney(product.unitPriceCents, currency);
   const price = (
     <AppText variant={viewMode === 'list' && controls ? 'body' : 'amount'} weight="bold">
-      {formatMoney(product.unitPriceCents, currency)}
+      {priceText}
       {priceNote ? <AppText variant="caption" weight="medium" color="primary">{` ${priceNote}`}</AppText> : null}
     </AppText>
   );
@@ -54,6 +58,7 @@ export function ProductCard({
         leading={<ImageThumbnail mediaPath={product.thumbnailPath} size={isNarrow ? 40 : 52} />}
         trailing={!controls && price}
         controls={controls}
+        minTextWidth={priceText.length * PRICE_CHARACTER_WIDTH}
         isHighlighted={isHighlighted}
         onPress={onPress}
       >
