@@ -22,6 +22,7 @@ const LIGHT_COLORS = {
   neutral: '#52525B',
   neutralTint: '#E4E4E7',
   sheet: '#FFFFFF',
+  sheetBorder: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.5)',
   transparent: 'transparent',
 };
@@ -53,7 +54,8 @@ const DARK_COLORS: Colors = {
   neutral: '#D4D4D8',
   neutralTint: '#2A2A2E',
   sheet: '#0B0B0C',
-  scrim: 'rgba(40, 40, 44, 0.72)',
+  sheetBorder: '#3A3A40',
+  scrim: 'rgba(0, 0, 0, 0.7)',
   transparent: 'transparent',
 };
 

@@ -77,6 +77,7 @@ function SheetLayer({ title, header, footer, hasList, children, onDismiss }: Bot
           hasList && styles.listSheet,
           {
             backgroundColor: colors.sheet,
+            borderColor: colors.sheetBorder,
             paddingBottom,
             transform: [{ translateY }],
           },
@@ -130,6 +131,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: SIZES.readableWidth,
     alignSelf: 'center',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },

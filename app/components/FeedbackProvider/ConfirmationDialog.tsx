@@ -4,7 +4,7 @@ import { Dialog } from 'react-native-paper';
 import { ActionRow } from '@/components/ActionFooter';
 import { AppText } from '@/components/AppText';
 import { LAYOUT } from '@/config/layout';
-import { RADII, SPACING } from '@/config/theme';
+import { RADII, SPACING, useColors } from '@/config/theme';
 import type { ConfirmationRequest } from '@/context/FeedbackContext';
 
 export interface PendingConfirmation extends ConfirmationRequest {
@@ -13,9 +13,10 @@ export interface PendingConfirmation extends ConfirmationRequest {
 
 export function ConfirmationDialog({ confirmation }: { confirmation: PendingConfirmation }) {
   const { t } = useTranslation();
+  const colors = useColors();
   const { title, message, confirmLabel, cancelLabel, isDestructive, resolve } = confirmation;
   return (
-    <Dialog visible onDismiss={() => resolve(false)} style={styles.dialog}>
+    <Dialog visible onDismiss={() => resolve(false)} style={[styles.dialog, { borderColor: colors.sheetBorder }]}>
       <View role="alertdialog" aria-label={title} style={styles.content}>
         <ScrollView contentContainerStyle={LAYOUT.stack}>
           <AppText role="heading" variant="title">
@@ -43,6 +44,7 @@ const styles = StyleSheet.create({
     maxHeight: '80%',
     alignSelf: 'center',
     marginHorizontal: 0,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADII.sheet,
   },
   content: { flexShrink: 1, paddingHorizontal: SPACING.title, paddingBottom: SPACING.title, gap: SPACING.title },
