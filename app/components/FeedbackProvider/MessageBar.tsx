@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { RADII, SIZES } from '@/config/theme';
+import { RADII, SIZES, SPACING } from '@/config/theme';
 import type { MessageAction } from '@/context/FeedbackContext';
 
 export interface Message {
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   areaAboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
   // Clears the tab bar and the action footer.
   snackbarWrapper: { bottom: 76, maxWidth: SIZES.readableWidth, alignSelf: 'center' },
-  snackbar: { borderRadius: RADII.button },
+  snackbar: { marginHorizontal: SPACING.page, borderRadius: RADII.button },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { LAYOUT } from '@/config/layout';
-import { SPACING } from '@/config/theme';
+import { SPACING, useColors } from '@/config/theme';
 import { useSupplier } from '@/store/supplierApi';
 import { CheckboxRow } from '../shared/CheckboxRow';
 
@@ -15,9 +15,10 @@ interface ShareOptionsProps {
 
 export function ShareOptions({ supplierId, includesCsv, onChangeCsv }: ShareOptionsProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const email = useSupplier(supplierId).data?.email;
   return (
-    <View style={[LAYOUT.stack, styles.options]}>
+    <View style={[LAYOUT.stack, styles.options, { borderTopColor: colors.divider }]}>
       {email ? (
         <View style={[LAYOUT.row, styles.recipient]}>
           <Icon name="email-outline" size={18} color="secondaryText" />
@@ -36,6 +37,6 @@ export function ShareOptions({ supplierId, includesCsv, onChangeCsv }: ShareOpti
 }
 
 const styles = StyleSheet.create({
-  options: { paddingHorizontal: SPACING.page, paddingVertical: SPACING.card },
+  options: { paddingHorizontal: SPACING.page, paddingVertical: SPACING.card, borderTopWidth: StyleSheet.hairlineWidth },
   recipient: { paddingHorizontal: 4 },
 });
