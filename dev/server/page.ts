@@ -21,6 +21,8 @@ export function renderPage(): string {
       #root { display: flex; flex-direction: column; }
       #root > p { margin: auto; padding: 24px; font: 15px Roboto-Regular; color: #66666E; }
       input, textarea { outline: none; }
+      /* A multiline input grows with its text on the phone. */
+      textarea { field-sizing: content; }
       /* Navigators hide covered screens with display: none, where FlashList measures empty rows and mounts them all. */
       [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
     </style>

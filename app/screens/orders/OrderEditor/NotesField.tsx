@@ -27,7 +27,6 @@ export function NotesField({ value, onChange }: { value: string; onChange(value:
       kind="growing"
       label={t('fields.notes')}
       value={value}
-      numberOfLines={value ? undefined : 1}
       style={LAYOUT.fill}
       onChangeText={onChange}
     />
