@@ -1,6 +1,7 @@
 import type { InstantRange, RecordCounts } from '@/domain/backup';
 import type { Instant } from '@/domain/calendarDate';
 import { type Database, runInTransaction, type SqlExecutor } from './database';
+import { runFullScan } from './pageCache';
 import { selectTableNames, selectTriggers } from './schemaRepository';
 import { upsertSettings } from './settingsRepository';
 import { selectFirst } from './sql';
@@ -29,8 +30,8 @@ export async function countOrdersSignedAfter(executor: SqlExecutor, instant: Ins
 }
 
 /** Writes a consistent copy of the database to `databasePath`, which must not exist. */
-export async function writeSnapshot(executor: SqlExecutor, databasePath: string): Promise<void> {
-  await executor.execute('VACUUM INTO ?', [databasePath]);
+export async function writeSnapshot(database: Database, databasePath: string): Promise<void> {
+  await runFullScan(database, (executor) => executor.execute('VACUUM INTO ?', [databasePath]));
 }
 
 async function copyTable(transaction: SqlExecutor, table: string): Promise<void> {
@@ -70,7 +71,7 @@ async function copyTables(transaction: SqlExecutor, { createdAt, onProgress }: R
 
 /** Replaces the rows of every table in one transaction, inside SQLite. */
 export function replaceAllRows(database: Database, request: ReplaceRequest): Promise<void> {
-  return database.runExclusive(async (executor) => {
+  return runFullScan(database, async (executor) => {
     await executor.execute('ATTACH DATABASE ? AS backup', [request.databasePath]);
     try {
       // With foreign keys off, tables can be replaced in any order, and SQLite copies them without a lookup per row.

@@ -6,7 +6,7 @@ export interface SqlExecutor {
   execute<Row = never>(sql: string, params?: SqlValue[]): Promise<Row[]>;
 }
 
-type SqlOperation<Result> = (executor: SqlExecutor) => Promise<Result>;
+export type SqlOperation<Result> = (executor: SqlExecutor) => Promise<Result>;
 
 export interface Database extends SqlExecutor {
   /** Inside `operation`, use only its executor: a call on the database waits for the commit and deadlocks. */

@@ -1,6 +1,7 @@
 import type { SqlDriver } from '@/platform/storage';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase, selectSchemaVersion } from './migrations';
+import { CACHE_SIZE_PRAGMA } from './pageCache';
 
 export const DATABASE_NAME = 'orderfolio.sqlite';
 
@@ -10,8 +11,7 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA page_size = 8192',
   'PRAGMA journal_mode = WAL',
   'PRAGMA synchronous = FULL',
-  // In KiB, allocated on demand. The default of 2 MB holds none of the indexes that an import or an analysis reads.
-  'PRAGMA cache_size = -131072',
+  CACHE_SIZE_PRAGMA,
   // Android has none of the directories in which SQLite looks for temporary files.
   'PRAGMA temp_store = MEMORY',
   // A restore or an import would otherwise leave the WAL file at its peak size.

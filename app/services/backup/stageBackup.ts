@@ -2,6 +2,7 @@ import { countOrdersSignedAfter, selectRecordCounts } from '@/database/backupRep
 import type { Database } from '@/database/database';
 import { findUnsafeMediaPath, selectMissingMedia } from '@/database/mediaRepository';
 import { openDatabase } from '@/database/openDatabase';
+import { runFullScan } from '@/database/pageCache';
 import { findIntegrityViolation, selectTableColumns } from '@/database/schemaRepository';
 import {
   type BackupSummary,
@@ -66,7 +67,7 @@ async function checkArchive({ fileStorage, zipArchiver }: Dependencies, zipPath:
 }
 
 async function verifyDatabase(stagedDatabase: Database, expectedColumnsJson: string): Promise<void> {
-  const violation = await findIntegrityViolation(stagedDatabase);
+  const violation = await runFullScan(stagedDatabase, findIntegrityViolation);
   if (violation) throw new AppError('backupDatabaseCorrupt', violation);
   const columnsJson = JSON.stringify(await selectTableColumns(stagedDatabase));
   if (columnsJson !== expectedColumnsJson) {
