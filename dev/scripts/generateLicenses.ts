@@ -6,9 +6,10 @@ import { dependencies } from '../../package.json';
 
 const FONT_NAMES = ['Raleway', 'Roboto'];
 
-/** Joins hard-wrapped lines, so that paragraphs fit a phone's width. */
+/** Drops horizontal rules and joins hard-wrapped lines, so that paragraphs fit a phone's width. */
 function readParagraphs(path: string): string {
   const paragraphs = readFileSync(path, 'utf8')
+    .replace(/^\s*[-=*_]{4,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
