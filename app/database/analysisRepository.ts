@@ -1,9 +1,7 @@
 import { type Analysis, type AnalysisMatch, isInactivityAnalysis, type OrderCriteria } from '@/domain/analysis';
 import { addCalendarDays, type CalendarDate, type DateRange, parseCalendarDate } from '@/domain/calendarDate';
-import type { ProductListItem } from '@/domain/product';
 import type { SqlExecutor } from './database';
-import { PRODUCT_LIST_COLUMNS } from './productRepository';
-import { buildSearchConditions, combineConditions, type Condition, type Page } from './sql';
+import { combineConditions, type Condition } from './sql';
 
 const MATCH_COLUMNS = 'id, business_name, lat, lon, is_pin_approximate, last_activity, is_from_draft';
 
@@ -114,29 +112,5 @@ export function selectAnalysisCategories(executor: SqlExecutor, supplierId?: str
   return executor.execute(
     `SELECT DISTINCT category AS id FROM products WHERE ${where.sql} ORDER BY category COLLATE NOCASE`,
     where.params
-  );
-}
-
-export interface OrderedProductFilter {
-  supplierId?: string;
-  query: string;
-}
-
-/** Lists the products, archived or not, that at least one order refers to. */
-export function selectOrderedProductPage(
-  executor: SqlExecutor,
-  filter: OrderedProductFilter,
-  page: Page
-): Promise<ProductListItem[]> {
-  const where = combineConditions([
-    filter.supplierId && ['+supplier_id = ?', filter.supplierId],
-    ...buildSearchConditions('search_text', filter.query),
-    ['EXISTS (SELECT 1 FROM order_lines WHERE product_id = products.id)'],
-  ]);
-  return executor.execute(
-    `SELECT ${PRODUCT_LIST_COLUMNS} FROM products
-     WHERE rowid IN (SELECT rowid FROM products WHERE ${where.sql} ORDER BY search_text, rowid LIMIT ? OFFSET ?)
-     ORDER BY search_text, rowid`,
-    [...where.params, page.limit, page.offset]
   );
 }

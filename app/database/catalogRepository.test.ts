@@ -1,7 +1,9 @@
+import { deleteProduct } from '@/services/products';
+import { insertOrder } from '../../test/builders/orders';
 import { insertProduct } from '../../test/builders/products';
 import { insertSupplier } from '../../test/builders/suppliers';
 import { createTestDependencies } from '../../test/createTestDependencies';
-import { selectCatalogPage, selectCategories } from './catalogRepository';
+import { selectCatalogPage, selectCategories, selectOrderedProductPage } from './catalogRepository';
 
 let dependencies;
 let supplierId;
@@ -45,4 +47,45 @@ test('omits the categories of other suppliers', async () => {
 
 test('lists each category once', async () => {
   expect(await selectCategories(dependencies.database, supplierId)).toEqual(['Coffee', 'Oils']);
+});
+
+describe('ordered products', () => {
+  let productIdsByName;
+
+  async function insertOrderedProducts(ownerId, names) {
+    for (const name of names) productIdsByName[name] = await insertProduct(dependencies, ownerId, { name });
+    const lines = names.map((name) => ({ productId: productIdsByName[name] }));
+    await insertOrder(dependencies, { supplierId: ownerId, lines });
+  }
+
+  async function selectNames(filter, page = { limit: 10, offset: 0 }) {
+    const products = await selectOrderedProductPage(dependencies.database, { query: '', ...filter }, page);
+    return products.map(({ name }) => name);
+  }
+
+  beforeEach(async () => {
+    productIdsByName = {};
+    await insertOrderedProducts(supplierId, ['Tuna', 'Anchovies', 'Basil', 'Capers']);
+    await insertOrderedProducts(await insertSupplier(dependencies), ['Rice', 'Dates']);
+  });
+
+  test('merges the suppliers by name, without products that no order has', async () => {
+    expect(await selectNames({})).toEqual(['Anchovies', 'Basil', 'Capers', 'Dates', 'Rice', 'Tuna']);
+  });
+
+  test('continues a page across suppliers', async () => {
+    expect(await selectNames({}, { limit: 2, offset: 2 })).toEqual(['Capers', 'Dates']);
+  });
+
+  test('keeps an archived product at its position', async () => {
+    await deleteProduct(dependencies, productIdsByName.Basil);
+
+    expect(await selectNames({}, { limit: 3, offset: 0 })).toEqual(['Anchovies', 'Basil', 'Capers']);
+  });
+
+  test('applies the supplier filter to archived products too', async () => {
+    await deleteProduct(dependencies, productIdsByName.Rice);
+
+    expect(await selectNames({ supplierId })).toEqual(['Anchovies', 'Basil', 'Capers', 'Tuna']);
+  });
 });

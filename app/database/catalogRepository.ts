@@ -49,3 +49,37 @@ export async function selectCategories(executor: SqlExecutor, supplierId: string
   );
   return rows.map((row) => row.value);
 }
+
+export interface OrderedProductFilter {
+  supplierId?: string;
+  query: string;
+}
+
+/** Lists the products, archived or not, that at least one order refers to. */
+export function selectOrderedProductPage(
+  executor: SqlExecutor,
+  filter: OrderedProductFilter,
+  page: Page
+): Promise<ProductListItem[]> {
+  const where = combineConditions([
+    filter.supplierId && ['+supplier_id = ?', filter.supplierId],
+    ...buildSearchConditions('search_text', filter.query),
+    ['EXISTS (SELECT 1 FROM order_lines WHERE product_id = products.id)'],
+  ]);
+  const displayOrder = 'ORDER BY search_text, category, rowid';
+  // The index that is in display order starts with the supplier and omits archived products. The page is therefore
+  // among each supplier's first products and the archived ones.
+  return executor.execute(
+    `WITH candidates AS (
+       SELECT candidate.rowid FROM suppliers CROSS JOIN products candidate ON candidate.rowid IN (
+         SELECT rowid FROM products WHERE supplier_id = suppliers.id AND is_archived = 0 AND ${where.sql}
+         ${displayOrder} LIMIT ?
+       )
+       UNION ALL SELECT rowid FROM products WHERE is_archived = 1 AND ${where.sql}
+     )
+     SELECT ${PRODUCT_LIST_COLUMNS} FROM products
+     WHERE rowid IN (SELECT rowid FROM products WHERE rowid IN candidates ${displayOrder} LIMIT ? OFFSET ?)
+     ${displayOrder}`,
+    [...where.params, page.offset + page.limit, ...where.params, page.limit, page.offset]
+  );
+}

@@ -52,8 +52,10 @@ export function selectTopCustomers(executor: SqlExecutor, filter: RankingFilter)
   );
 }
 
-/** IN visits the orders by id, so the covering index of the lines is read in one forward pass. */
-/** A product has one supplier, so the top products are among each supplier's own. Several small sorts beat a large one. */
+/**
+ * A product has one supplier, so the top products are among each supplier's own, and several small sorts beat a large
+ * one. IN visits the orders by id, so the covering index of the lines is read in one forward pass.
+ */
 export function selectTopProducts(executor: SqlExecutor, filter: RankingFilter): Promise<RankedSale[]> {
   const orderWhere = buildSalesConditions({ ...filter, supplierId: undefined });
   const supplierWhere = combineConditions([filter.supplierId && ['suppliers.id = ?', filter.supplierId]]);

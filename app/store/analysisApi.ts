@@ -1,10 +1,5 @@
-import {
-  hasCustomers,
-  type OrderedProductFilter,
-  selectAnalysisCategories,
-  selectAnalysisMatches,
-  selectOrderedProductPage,
-} from '@/database/analysisRepository';
+import { hasCustomers, selectAnalysisCategories, selectAnalysisMatches } from '@/database/analysisRepository';
+import { type OrderedProductFilter, selectOrderedProductPage } from '@/database/catalogRepository';
 import type { Page } from '@/database/sql';
 import type { Analysis, AnalysisMatch, AnalysisType } from '@/domain/analysis';
 import type { ProductListItem } from '@/domain/product';
