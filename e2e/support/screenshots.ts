@@ -1,7 +1,8 @@
 import { test as appTest } from './app';
 import { waitUntilStable } from './waitUntilStable';
 
-const DEFAULT_VARIANT = { width: 390, height: 844, colorScheme: 'light', language: 'en', textScale: 1 };
+// A null language is that of the test's `locale`.
+const DEFAULT_VARIANT = { width: 390, height: 844, colorScheme: 'light', language: null, textScale: 1 };
 
 const VARIANTS = {
   'light-390': DEFAULT_VARIANT,
@@ -36,7 +37,7 @@ function applyTextScale(textScale) {
 
 /** Adds `capture(name)`, which saves the current screen in each variant as build/screenshots/VARIANT/NAME.png. */
 export const test = appTest.extend({
-  async capture({ page }, runTest) {
+  async capture({ page, locale }, runTest) {
     let currentVariant = DEFAULT_VARIANT;
 
     async function applyVariant(variant) {
@@ -44,7 +45,7 @@ export const test = appTest.extend({
       await page.setViewportSize({ width, height });
       await page.emulateMedia({ colorScheme });
       if (language !== currentVariant.language)
-        await page.evaluate((code) => void globalThis.i18n.changeLanguage(code), language);
+        await page.evaluate((code) => void globalThis.i18n.changeLanguage(code), language ?? locale.slice(0, 2));
       await page.evaluate(applyTextScale, textScale);
       await waitUntilStable(page);
       currentVariant = variant;
