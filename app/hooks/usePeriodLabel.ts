@@ -7,8 +7,11 @@ export function usePeriodLabel(): (period: Period) => string {
   const { t } = useTranslation();
   const { formatCompactDate } = useFormatter();
   const today = useToday();
-  return (period) =>
-    typeof period === 'string'
-      ? t(`periods.${period}`)
-      : `${formatCompactDate(period.startDate, today)} – ${formatCompactDate(period.endDate, today)}`;
+  return function formatPeriod(period) {
+    if (typeof period === 'string') return t(`periods.${period}`);
+    const startText = formatCompactDate(period.startDate, today);
+    return period.startDate === period.endDate
+      ? startText
+      : `${startText} – ${formatCompactDate(period.endDate, today)}`;
+  };
 }
