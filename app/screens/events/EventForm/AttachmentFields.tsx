@@ -41,7 +41,7 @@ export function AttachmentFields({ attachments, draft, recording }: AttachmentFi
   const pickMedia = useMediaPicker();
   const isRecording = recording.status !== 'idle';
 
-  const [addAttachments] = useAsyncAction(async (request: MediaRequest | null) => {
+  const [addAttachments, isAdding] = useAsyncAction(async (request: MediaRequest | null) => {
     await stopPlayback();
     if (!request) return recording.startRecording();
     // Android may kill the app while the camera or the library is in front.
@@ -67,7 +67,7 @@ export function AttachmentFields({ attachments, draft, recording }: AttachmentFi
         {SOURCES.map(({ name, icon, request }) => (
           <Touchable
             key={name}
-            disabled={isRecording}
+            disabled={isRecording || isAdding}
             onPress={() => addAttachments(request)}
             style={[styles.source, { backgroundColor: colors.card }]}
           >

@@ -199,3 +199,11 @@ test('records once the microphone has been allowed in the settings', async () =>
 
   expect(dependencies.audioRecorder.state).toBe('recording');
 });
+
+test('disables the other sources while media is being added', async () => {
+  dependencies.mediaPicker.pickMedia = () => new Promise(() => undefined);
+
+  await pressButton('Library');
+
+  expect(screen.getByRole('button', { name: 'Audio' })).toBeDisabled();
+});
