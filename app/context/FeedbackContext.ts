@@ -19,6 +19,8 @@ export interface Feedback {
   showMessage(message: string, action?: MessageAction): void;
   /** Shows the translated message of any thrown value. */
   showError(error: unknown): void;
+  /** Hides the message of `error`, and leaves any other. */
+  dismissError(error: unknown): void;
 }
 
 export const FeedbackContext = createContext<Feedback | null>(null);

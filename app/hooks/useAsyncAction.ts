@@ -3,17 +3,17 @@ import { useContext, useLayoutEffect, useRef, useState } from 'react';
 import { useFeedback } from '@/context/FeedbackContext';
 
 /**
- * Wraps a button's handler so that repeated taps act once, and shows the error of a call that fails. A call is ignored
- * until the outcome of the previous one has rendered, and while the screen is unfocused: a screen that slides away
- * still receives taps.
+ * Wraps a button's handler so that repeated taps act once, and shows the error of a call that fails until the next
+ * call. A call is ignored until the outcome of the previous one has rendered, and while the screen is unfocused: a
+ * screen that slides away still receives taps.
  */
 export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
-  const { showError } = useFeedback();
+  const { showError, dismissError } = useFeedback();
   const navigation = useContext(NavigationContext);
   // State alone would admit a second tap that arrives before the next render.
   const isLockedRef = useRef(false);
   // An object, so that each finished call renders, even when React batches its start and its end.
-  const [status, setStatus] = useState({ isRunning: false });
+  const [status, setStatus] = useState<{ isRunning: boolean; error?: unknown }>({ isRunning: false });
 
   // An action that unmounts its component stays locked, because this effect does not run again.
   useLayoutEffect(() => {
@@ -23,13 +23,14 @@ export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) =
   async function runAction(...args: Args): Promise<void> {
     if (isLockedRef.current || navigation?.isFocused() === false) return;
     isLockedRef.current = true;
+    if (status.error) dismissError(status.error);
     setStatus({ isRunning: true });
     try {
       await action(...args);
+      setStatus({ isRunning: false });
     } catch (error) {
       showError(error);
-    } finally {
-      setStatus({ isRunning: false });
+      setStatus({ isRunning: false, error });
     }
   }
 

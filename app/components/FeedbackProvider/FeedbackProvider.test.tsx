@@ -63,3 +63,10 @@ test('VoiceOver announces a message', () => {
   act(() => feedback.showMessage('Saved'));
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Saved');
 });
+
+test('dismissing an error leaves the message of another', () => {
+  render(createApp([]));
+  act(() => feedback.showError(new Error('ENOSPC')));
+  act(() => feedback.dismissError(new Error('EIO')));
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+});

@@ -8,6 +8,8 @@ export interface Message {
   text: string;
   durationMs: number;
   action?: MessageAction;
+  /** The thrown value that `text` describes. */
+  error?: unknown;
 }
 
 /** Stays mounted without a message, because KeyboardAvoidingView misses a keyboard that opened before it mounted. */

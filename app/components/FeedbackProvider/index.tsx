@@ -26,7 +26,8 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
         );
       },
       showMessage: (text, action) => setMessage({ text, action, durationMs: MESSAGE_DURATION_MS }),
-      showError: (error) => setMessage({ text: translateError(t, error), durationMs: ERROR_DURATION_MS }),
+      showError: (error) => setMessage({ text: translateError(t, error), error, durationMs: ERROR_DURATION_MS }),
+      dismissError: (error) => setMessage((current) => (current?.error === error ? null : current)),
     }),
     [t]
   );

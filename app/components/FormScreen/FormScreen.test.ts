@@ -28,6 +28,18 @@ test('shows a failed write and keeps the input', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Frantoio Valverde');
 });
 
+test('hides the error of a failed write when a retry succeeds', async () => {
+  await fillField('Name', 'Frantoio Valverde');
+  dependencies.sqlDriver.isDiskFull = true;
+  await pressButton('Save');
+  await screen.findByText(/storage is full/);
+  dependencies.sqlDriver.isDiskFull = false;
+
+  await pressButton('Save');
+
+  expect(screen.queryByText(/storage is full/)).toBeNull();
+});
+
 test('saves once on a double tap', async () => {
   await fillField('Name', 'Frantoio Valverde');
   const saveButton = screen.getByRole('button', { name: 'Save' });
