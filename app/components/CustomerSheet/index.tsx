@@ -40,14 +40,7 @@ export function CustomerSheet({ onSelect, onDismiss }: { onSelect(customer: Cust
       hasList
       title={t('customers.choose')}
       onDismiss={onDismiss}
-      footer={
-        <ActionButton
-          variant="secondary"
-          icon="plus"
-          label={t('customers.new')}
-          onPress={openCustomerForm}
-        />
-      }
+      footer={<ActionButton variant="secondary" icon="plus" label={t('customers.new')} onPress={openCustomerForm} />}
     >
       <CustomerSearchList
         renderCustomer={(customer) => (
