@@ -29,7 +29,7 @@ function buildOrderActivity({ supplierId, category, productId }: OrderCriteria, 
     productId && ['id IN (SELECT order_id FROM order_lines WHERE product_id = ?)', productId],
     // A category is in too many orders to look each one up, so here too the unary plus keeps the scan by customer.
     category && [
-      '+id IN (SELECT order_id FROM order_lines WHERE product_id IN (SELECT id FROM products WHERE category = ?))',
+      '+id IN (SELECT order_id FROM products CROSS JOIN order_lines ON product_id = products.id WHERE category = ?)',
       category,
     ],
   ]);

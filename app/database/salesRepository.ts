@@ -65,7 +65,7 @@ export function selectTopProducts(executor: SqlExecutor, filter: RankingFilter):
       WHERE order_id IN (
         SELECT id FROM orders INDEXED BY orders_by_supplier WHERE supplier_id = suppliers.id AND ${orderWhere.sql}
       )
-      GROUP BY +product_id ORDER BY subtotalCents DESC LIMIT ${RANKING_LENGTH}
+      GROUP BY product_id ORDER BY subtotalCents DESC LIMIT ${RANKING_LENGTH}
     )`;
   return executor.execute(
     `SELECT products.id, products.name, ranking.value AS subtotalCents
