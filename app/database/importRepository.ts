@@ -9,7 +9,14 @@ import { insertRows, selectFirst } from './sql';
 
 // A batch of products crosses the driver as one JSON string, which costs far less than converting each value.
 
-type StoredProductTuple = [codeKey: string, code: string, name: string, unitPriceCents: number, isArchived: number];
+type StoredProductTuple = [
+  codeKey: string,
+  code: string,
+  name: string,
+  category: string | null,
+  unitPriceCents: number,
+  isArchived: number,
+];
 
 /** Returns up to `limit` products, archived ones included, whose code key follows `previousCodeKey`. */
 export async function selectStoredProducts(
@@ -19,7 +26,7 @@ export async function selectStoredProducts(
   limit: number
 ): Promise<StoredProduct[]> {
   const [{ json }] = await executor.execute<{ json: string }>(
-    `SELECT json_group_array(json_array(code_key, code, name, unit_price_cents, is_archived)) AS json
+    `SELECT json_group_array(json_array(code_key, code, name, category, unit_price_cents, is_archived)) AS json
      FROM (SELECT * FROM products WHERE supplier_id = ? AND code_key > ? ORDER BY code_key LIMIT ?)`,
     [supplierId, previousCodeKey, limit]
   );
@@ -28,8 +35,9 @@ export async function selectStoredProducts(
     codeKey: tuple[0],
     code: tuple[1],
     name: tuple[2],
-    unitPriceCents: tuple[3],
-    isArchived: tuple[4] === 1,
+    category: tuple[3],
+    unitPriceCents: tuple[4],
+    isArchived: tuple[5] === 1,
   }));
 }
 
@@ -67,35 +75,45 @@ export async function insertProducts(executor: SqlExecutor, supplierId: string, 
 const BATCH_JOIN = `FROM json_each(?)
   WHERE products.rowid = (SELECT rowid FROM products WHERE supplier_id = ? AND code_key = value ->> 0)`;
 
+function changesIndexedColumn({ values, storedProduct }: ProductRow): boolean {
+  return (
+    !storedProduct ||
+    storedProduct.isArchived ||
+    (values.name ?? storedProduct.name) !== storedProduct.name ||
+    (values.category ?? storedProduct.category) !== storedProduct.category
+  );
+}
+
 /** Changes only the fields that each row gives, and restores an archived product. */
 export async function updateProducts(executor: SqlExecutor, supplierId: string, rows: ProductRow[], now: Instant) {
   if (rows.length === 0) return;
-  const tuples = rows.map(({ codeKey, values, storedProduct }) => {
-    const changedName = values.name === storedProduct?.name ? null : values.name;
-    return [
-      codeKey,
-      changedName,
-      changedName && buildProductSearchText(changedName, values.code),
-      values.category,
-      values.unitPriceCents,
-      values.unit,
-      values.vatPercent,
-      values.packSize,
-    ];
-  });
-  const params = [JSON.stringify(tuples), supplierId];
+  const priceTuples = rows.map(({ codeKey, values }) => [
+    codeKey,
+    values.unitPriceCents,
+    values.unit,
+    values.vatPercent,
+    values.packSize,
+  ]);
   await executor.execute(
-    `UPDATE products SET unit_price_cents = value ->> 4, unit = coalesce(value ->> 5, unit),
-       vat_percent = coalesce(value ->> 6, vat_percent), pack_size = coalesce(value ->> 7, pack_size), updated_at = ?
+    `UPDATE products SET unit_price_cents = value ->> 1, unit = coalesce(value ->> 2, unit),
+       vat_percent = coalesce(value ->> 3, vat_percent), pack_size = coalesce(value ->> 4, pack_size), updated_at = ?
      ${BATCH_JOIN}`,
-    [now, ...params]
+    [now, JSON.stringify(priceTuples), supplierId]
   );
   // Assigning an indexed column rewrites its index entries even when the value is the same, so these run separately.
+  const indexedTuples = rows
+    .filter(changesIndexedColumn)
+    .map(({ codeKey, values: { code, name, category } }) => [
+      codeKey,
+      name,
+      name && buildProductSearchText(name, code),
+      category,
+    ]);
   await executor.execute(
     `UPDATE products SET name = coalesce(value ->> 1, name), search_text = coalesce(value ->> 2, search_text),
        category = coalesce(value ->> 3, category), is_archived = 0
-     ${BATCH_JOIN} AND (value ->> 1 IS NOT NULL OR category IS NOT coalesce(value ->> 3, category) OR is_archived = 1)`,
-    params
+     ${BATCH_JOIN}`,
+    [JSON.stringify(indexedTuples), supplierId]
   );
 }
 

@@ -12,6 +12,7 @@ export interface StoredProduct {
   codeKey: string;
   code: string;
   name: string;
+  category: string | null;
   unitPriceCents: number;
   isArchived: boolean;
 }
