@@ -18,7 +18,8 @@ export function runFullScan<Result>(database: Database, operation: SqlOperation<
     try {
       return await operation(executor);
     } finally {
-      await executor.execute(CACHE_SIZE_PRAGMA);
+      // `operation` may have committed, and a cache that stays small only costs speed.
+      await executor.execute(CACHE_SIZE_PRAGMA).catch(() => undefined);
     }
   });
 }
