@@ -9,7 +9,7 @@ const FONT_NAMES = ['Raleway', 'Roboto'];
 /** Drops horizontal rules and joins hard-wrapped lines, so that paragraphs fit a phone's width. */
 function readParagraphs(path: string): string {
   const paragraphs = readFileSync(path, 'utf8')
-    .replace(/^\s*[-=*_]{4,}\s*$/gm, '')
+    .replace(/^ *[-=*_]{4,} *$/gm, '')
     .trim()
     .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
